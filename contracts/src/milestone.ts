@@ -1,0 +1,3 @@
+export interface MilestoneServerEvents {
+  'milestone:awarded': () => void;
+}

@@ -1,0 +1,3 @@
+export interface AlbumServerEvents {
+  'album:changed': (event: { walkId: string }) => void;
+}
