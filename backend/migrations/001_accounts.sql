@@ -1,0 +1,39 @@
+-- Up Migration
+
+-- A deleted account keeps its row, without personal data, so that its messages and ended walks keep an author.
+CREATE TABLE users (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  email text UNIQUE CHECK (email = lower(email)),
+  display_name text CHECK (char_length(display_name) BETWEEN 2 AND 40),
+  bio text NOT NULL DEFAULT '' CHECK (char_length(bio) <= 160),
+  avatar_file_id uuid UNIQUE,
+  medium text CHECK (medium IN ('film', 'digital', 'both')),
+  camera_brands text[] NOT NULL DEFAULT '{}' CHECK (cardinality(camera_brands) <= 5),
+  subjects text[] NOT NULL DEFAULT '{}' CHECK (cardinality(subjects) <= 8),
+  favorite_stocks text[] NOT NULL DEFAULT '{}' CHECK (cardinality(favorite_stocks) <= 5),
+  is_email_notification_enabled boolean NOT NULL DEFAULT true,
+  created_at timestamptz NOT NULL,
+  suspended_at timestamptz,
+  deleted_at timestamptz,
+  CHECK ((email IS NULL) = (deleted_at IS NOT NULL))
+);
+
+CREATE TABLE sessions (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  token_hash text NOT NULL UNIQUE,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX sessions_user_index ON sessions (user_id);
+
+CREATE TABLE sign_in_codes (
+  id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+  email text NOT NULL,
+  code_hmac text NOT NULL,
+  ip_address text NOT NULL,
+  attempt_count integer NOT NULL DEFAULT 0 CHECK (attempt_count <= 5),
+  is_used boolean NOT NULL DEFAULT false,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX sign_in_codes_email_index ON sign_in_codes (email, id);
+CREATE INDEX sign_in_codes_created_index ON sign_in_codes (created_at);

@@ -1,0 +1,25 @@
+-- Up Migration
+
+CREATE TABLE notifications (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  kind text NOT NULL,
+  walk_id uuid NOT NULL REFERENCES walks ON DELETE CASCADE,
+  actor_id uuid REFERENCES users ON DELETE CASCADE,
+  photo_id uuid REFERENCES photos ON DELETE CASCADE,
+  changed_fields text[] NOT NULL DEFAULT '{}',
+  created_at timestamptz NOT NULL,
+  read_at timestamptz
+);
+CREATE INDEX notifications_user_index ON notifications (user_id, created_at, id);
+CREATE INDEX notifications_walk_index ON notifications (walk_id, kind, created_at);
+CREATE INDEX notifications_photo_index ON notifications (photo_id) WHERE photo_id IS NOT NULL;
+
+CREATE TABLE push_devices (
+  token text PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
+  platform text NOT NULL CHECK (platform IN ('ios', 'android'))
+);
+CREATE INDEX push_devices_user_index ON push_devices (user_id);
+CREATE INDEX push_devices_session_index ON push_devices (session_id);

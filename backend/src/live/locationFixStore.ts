@@ -1,0 +1,5 @@
+export type LocationFixStore = Map<string, never>;
+
+export function createLocationFixStore(): LocationFixStore {
+  return new Map<string, never>();
+}
