@@ -1,0 +1,16 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { colors, type ColorName } from '../config/theme.ts';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the surrounding text or control carries the meaning for screen readers. */
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,14 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../config/theme.ts';
+
+/** The root of a screen whose content starts below the status bar. */
+export function Screen({ children }: { children: ReactNode }): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return <View style={[styles.screen, { paddingTop: top }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+});

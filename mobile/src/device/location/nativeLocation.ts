@@ -1,0 +1,3 @@
+import type { LocationAdapter } from './locationAdapter.ts';
+
+export const nativeLocation = {} as LocationAdapter;

@@ -1,0 +1,3 @@
+import type { MapAdapter } from './mapAdapter.ts';
+
+export const nativeMap = {} as MapAdapter;

@@ -1,0 +1,3 @@
+import type { NotificationAdapter } from './notificationAdapter.ts';
+
+export const nativeNotifications = {} as NotificationAdapter;

@@ -1,0 +1,5 @@
+import type { PermissionState } from '../permissionState.ts';
+
+export interface NotificationAdapter {
+  getPermission: () => Promise<PermissionState>;
+}

@@ -1,0 +1,3 @@
+import type { PhotoAdapter } from './photoAdapter.ts';
+
+export const nativePhotos = {} as PhotoAdapter;

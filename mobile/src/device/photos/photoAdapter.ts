@@ -1,0 +1,3 @@
+export interface PhotoAdapter {
+  pickPhotos: (maxCount: number) => Promise<unknown[]>;
+}

@@ -1,0 +1,28 @@
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { colors } from '../config/theme.ts';
+import { showErrorToast } from '../stores/toastStore.ts';
+
+type Refetch = (options: { throwOnError: boolean }) => Promise<unknown>;
+
+/** Pull-to-refresh for a query. The spinner shows for the user's own pull only, not for background refetches. */
+export function useRefreshControl(refetch: Refetch): ReactElement<RefreshControlProps> {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function startRefresh(): void {
+    setIsRefreshing(true);
+    refetch({ throwOnError: true })
+      .catch(showErrorToast)
+      .finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={startRefresh}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surfaceRaised}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/Screen.tsx';
+import { ScreenHeader } from '../../components/ScreenHeader.tsx';
+
+export function ChatScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title="Chat" />
+    </Screen>
+  );
+}

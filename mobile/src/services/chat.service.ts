@@ -1,0 +1,3 @@
+import type { FeatureService } from './featureService.ts';
+
+export const chatService: FeatureService = { start: () => undefined };

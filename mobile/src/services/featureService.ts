@@ -1,0 +1,9 @@
+import type { AppSocket } from './socket.service.ts';
+
+/** A feature's background work, which runs while a user is signed in. */
+export interface FeatureService {
+  /** `socket` has not connected yet, and its listeners are removed with it. Returns a function that stops the service. */
+  start: (socket: AppSocket) => (() => void) | void;
+  /** Deletes everything that the feature keeps for the user, in memory and on the phone. Needs no network. */
+  clearUserData?: () => Promise<void> | void;
+}

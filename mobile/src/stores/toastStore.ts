@@ -1,0 +1,33 @@
+import { create } from 'zustand';
+import { getErrorMessage } from '../api/requestError.ts';
+import type { IconName } from '../components/Icon.tsx';
+import type { ColorName } from '../config/theme.ts';
+import { playErrorHaptic, playSuccessHaptic } from '../utils/haptics.ts';
+
+interface Toast {
+  icon: IconName;
+  iconColor?: ColorName;
+  title?: string;
+  message: string;
+  onPress?: () => void;
+}
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(toast: Toast): void {
+  useToastStore.setState({ toast });
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
+export function showSuccessToast(message: string): void {
+  playSuccessHaptic();
+  showToast({ icon: 'checkmark-circle', iconColor: 'success', message });
+}
+
+export function showErrorToast(error: unknown): void {
+  playErrorHaptic();
+  showToast({ icon: 'alert-circle', iconColor: 'danger', message: getErrorMessage(error) });
+}
