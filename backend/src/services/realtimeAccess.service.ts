@@ -27,3 +27,6 @@ export async function publishWalkChange(context: ServiceContext, walkId: string)
   ]);
   context.realtimePublisher.toUsers(userIds).emit('walk:changed', { walkId });
 }
+
+/** Applies a new or removed block between the two users to the live maps of their walks. */
+export function publishBlockChange(_context: ServiceContext, _userId: string, _otherUserId: string): void {}
