@@ -74,3 +74,47 @@ export function getBounds(coordinates: Coordinate[]): Bounds {
     east: west + Math.max(...longitudeOffsets) - minOffset,
   };
 }
+
+function interpolateCoordinate(from: Coordinate, to: Coordinate, fraction: number): Coordinate {
+  return [from[0] + (to[0] - from[0]) * fraction, wrapLongitude(from[1] + wrapLongitude(to[1] - from[1]) * fraction)];
+}
+
+/** The first `lengthM` metres of `path`, or all of it when it is shorter. */
+export function slicePath(path: Coordinate[], lengthM: number): Coordinate[] {
+  let remainingM = lengthM;
+  for (let index = 1; index < path.length; index += 1) {
+    if (remainingM <= 0) return path.slice(0, index);
+    const segmentLengthM = getDistanceM(toPoint(path[index - 1]), toPoint(path[index]));
+    if (segmentLengthM > remainingM) {
+      return [
+        ...path.slice(0, index),
+        interpolateCoordinate(path[index - 1], path[index], remainingM / segmentLengthM),
+      ];
+    }
+    remainingM -= segmentLengthM;
+  }
+  return path;
+}
+
+/** A position in a plane; `y` grows downwards. */
+export interface PlanePoint {
+  x: number;
+  y: number;
+}
+
+const MAX_MERCATOR_LATITUDE = 85.05;
+
+/** Web Mercator, with the world as the unit square and its north-west corner at the origin. */
+export function projectToMercator({ lat, lng }: Point): PlanePoint {
+  const clampedLat = Math.max(-MAX_MERCATOR_LATITUDE, Math.min(MAX_MERCATOR_LATITUDE, lat));
+  return { x: lng / 360 + 0.5, y: 0.5 - Math.atanh(Math.sin(clampedLat * RADIANS_PER_DEGREE)) / (2 * Math.PI) };
+}
+
+/** Wraps `x` and clamps `y`, so that the result is always a valid point. */
+export function unprojectFromMercator({ x, y }: PlanePoint): Point {
+  const clampedY = Math.max(0, Math.min(1, y));
+  return {
+    lat: Math.atan(Math.sinh((0.5 - clampedY) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
+    lng: wrapLongitude((x - 0.5) * 360),
+  };
+}

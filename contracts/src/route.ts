@@ -75,6 +75,11 @@ export function getWaypointDistanceM(route: Pick<SnappedRoute, 'legs'>, waypoint
   return route.legs.slice(0, waypointIndex).reduce((totalM, leg) => totalM + leg.distanceM, 0);
 }
 
+export function getLegGeometry({ geometry, legs }: SnappedRoute, legIndex: number): Coordinate[] {
+  const startIndex = legIndex === 0 ? 0 : legs[legIndex - 1].endIndex;
+  return geometry.slice(startIndex, legs[legIndex].endIndex + 1);
+}
+
 export function estimateDurationMinutes(distanceM: number, stopCount: number): number {
   return Math.round(distanceM / WALKING_SPEED_M_PER_MINUTE + stopCount * STOP_DURATION_MINUTES);
 }

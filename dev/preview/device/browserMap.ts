@@ -1,3 +1,4 @@
-import type { MapAdapter } from '../../../mobile/src/device/map/mapAdapter.ts';
+import { createPlainMap } from '../../../mobile/src/device/map/plain/createPlainMap.tsx';
+import { StreetBackdrop } from '../map/StreetBackdrop.tsx';
 
-export const browserMap = {} as MapAdapter;
+export const browserMap = createPlainMap(StreetBackdrop);

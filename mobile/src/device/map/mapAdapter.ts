@@ -1,7 +1,15 @@
 import type { Coordinate, Point } from '@sidelight/contracts';
 import type { ComponentType, ReactNode, Ref } from 'react';
 
+export const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+export interface MapInsets {
+  top: number;
+  bottom: number;
+}
+
 export interface MapHandle {
+  /** `coordinates` must be non-empty. */
   fitCoordinates: (coordinates: Coordinate[]) => void;
   centerOnPoint: (point: Point) => void;
 }
@@ -12,7 +20,7 @@ export interface MapViewProps {
   /** Fitted once. A single coordinate is shown at street level. Must be non-empty. */
   initialCoordinates: Coordinate[];
   /** Heights covered by controls. Fitting, centring and the attribution use the area between them. */
-  insets?: { top: number; bottom: number };
+  insets?: MapInsets;
   /** False for a map inside a scroll view. Defaults to true. */
   isInteractive?: boolean;
   onPress?: (point: Point) => void;
