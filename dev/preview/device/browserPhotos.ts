@@ -1,3 +1,15 @@
+import { nativePhotos } from '../../../mobile/src/device/photos/nativePhotos.ts';
 import type { PhotoAdapter } from '../../../mobile/src/device/photos/photoAdapter.ts';
+import { resizePhoto } from '../../../mobile/src/device/photos/resizePhoto.ts';
 
-export const browserPhotos = {} as PhotoAdapter;
+/** Expo's picker and image manipulator work in a browser, whose `FormData` takes a `Blob` instead of a URI. */
+export const browserPhotos: PhotoAdapter = {
+  ...nativePhotos,
+
+  async createUploadBody(photo) {
+    const resizedFile = await fetch(await resizePhoto(photo.uri));
+    const data = new FormData();
+    data.append('file', await resizedFile.blob(), 'photo.jpg');
+    return { data };
+  },
+};

@@ -1,0 +1,65 @@
+import type { PhotoComment } from '@sidelight/contracts';
+import type { Database } from '../database/pool.ts';
+import type { AlbumViewer, CreationSortKey } from './albumViewer.model.ts';
+import { toUserSummary, USER_SUMMARY_JSON, type UserSummaryRow } from './userSummary.model.ts';
+
+interface NewComment {
+  photoId: string;
+  userId: string;
+  body: string;
+  createdAt: Date;
+}
+
+interface CommentRow extends NewComment {
+  id: string;
+  author: UserSummaryRow;
+}
+
+const COMMENT_COLUMNS = `
+  comments.id, comments.photo_id AS "photoId", comments.user_id AS "userId", comments.body,
+  comments.created_at AS "createdAt", ${USER_SUMMARY_JSON} AS author`;
+
+function toComment(row: CommentRow): PhotoComment {
+  return { ...row, author: toUserSummary(row.author), createdAt: row.createdAt.toISOString() };
+}
+
+/** Oldest first. */
+export async function selectComments(
+  database: Database,
+  viewer: AlbumViewer,
+  { photoId, after, limit }: { photoId: string; after: CreationSortKey | null; limit: number },
+): Promise<PhotoComment[]> {
+  const { rows } = await database.query<CommentRow>(
+    `SELECT ${COMMENT_COLUMNS} FROM comments JOIN users ON users.id = comments.user_id
+     WHERE comments.photo_id = $1 AND comments.user_id <> ALL($2)
+       AND ($3::timestamptz IS NULL OR (comments.created_at, comments.id) > ($3, $4::uuid))
+     ORDER BY comments.created_at, comments.id LIMIT $5`,
+    [photoId, viewer.excludedUserIds, after && new Date(after[0]), after?.[1], limit],
+  );
+  return rows
+    .map(toComment)
+    .map((comment) => (viewer.hiddenUserIds.includes(comment.userId) ? { ...comment, body: null } : comment));
+}
+
+export async function findComment(database: Database, commentId: string): Promise<PhotoComment | null> {
+  const { rows } = await database.query<CommentRow>(
+    `SELECT ${COMMENT_COLUMNS} FROM comments JOIN users ON users.id = comments.user_id WHERE comments.id = $1`,
+    [commentId],
+  );
+  return rows.length > 0 ? toComment(rows[0]) : null;
+}
+
+export async function insertComment(database: Database, comment: NewComment): Promise<PhotoComment> {
+  const { rows } = await database.query<CommentRow>(
+    `WITH inserted AS (
+       INSERT INTO comments (photo_id, user_id, body, created_at) VALUES ($1, $2, $3, $4) RETURNING *
+     )
+     SELECT ${COMMENT_COLUMNS} FROM inserted AS comments JOIN users ON users.id = comments.user_id`,
+    [comment.photoId, comment.userId, comment.body, comment.createdAt],
+  );
+  return toComment(rows[0]);
+}
+
+export async function deleteCommentRow(database: Database, commentId: string): Promise<void> {
+  await database.query('DELETE FROM comments WHERE id = $1', [commentId]);
+}

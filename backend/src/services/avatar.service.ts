@@ -1,0 +1,22 @@
+import type { CurrentUser } from '@sidelight/contracts';
+import type { PoolClient } from 'pg';
+import type { ServiceContext } from '../context.ts';
+import { runInTransaction } from '../database/pool.ts';
+import { updateAvatarFileId } from '../models/mediaFile.model.ts';
+import { selectCurrentUser } from '../models/user.model.ts';
+import { enqueueFileDeletion, lockUploader, storeImage } from './media.service.ts';
+
+export function setAvatar(context: ServiceContext, userId: string, sourcePath: string): Promise<CurrentUser> {
+  return storeImage(context, sourcePath, 'public', (client, image) => replaceAvatar(client, userId, image.fileId));
+}
+
+export function removeAvatar(context: ServiceContext, userId: string): Promise<CurrentUser> {
+  return runInTransaction(context.databasePool, (client) => replaceAvatar(client, userId, null));
+}
+
+async function replaceAvatar(client: PoolClient, userId: string, fileId: string | null): Promise<CurrentUser> {
+  const { avatarFileId: previousFileId } = await lockUploader(client, userId);
+  await updateAvatarFileId(client, userId, fileId);
+  await enqueueFileDeletion(client, [previousFileId]);
+  return selectCurrentUser(client, userId);
+}

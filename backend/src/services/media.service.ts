@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import type { PoolClient } from 'pg';
+import type { ServiceContext } from '../context.ts';
+import { runInTransaction } from '../database/pool.ts';
+import { ApiError } from '../errors.ts';
+import type { ProcessedImage } from '../media/imageTask.ts';
+import type { ImageVisibility } from '../media/mediaStorage.ts';
+import { insertJob } from '../models/job.model.ts';
+import {
+  deleteDelayedDeletionJob,
+  FILE_DELETION_TASK,
+  insertDelayedDeletionJob,
+  lockAccountRow,
+  selectUnreferencedFileIds,
+} from '../models/mediaFile.model.ts';
+
+export interface StoredImage extends ProcessedImage {
+  fileId: string;
+}
+
+/**
+ * Processes the file at `sourcePath`, then runs `saveReference` in a transaction. The image is kept only if that
+ * transaction commits a row that refers to its `fileId`.
+ */
+export async function storeImage<Result>(
+  context: ServiceContext,
+  sourcePath: string,
+  visibility: ImageVisibility,
+  saveReference: (client: PoolClient, image: StoredImage) => Promise<Result>,
+): Promise<Result> {
+  const fileId = randomUUID();
+  // This job deletes the image if the process ends before the `finally` block completes.
+  await insertDelayedDeletionJob(context.databasePool, fileId);
+  try {
+    const image = await context.mediaStorage.writeImage(sourcePath, { fileId, visibility });
+    return await runInTransaction(context.databasePool, (client) => saveReference(client, { ...image, fileId }));
+  } finally {
+    await deleteUnreferencedFiles(context, [fileId]);
+    await deleteDelayedDeletionJob(context.databasePool, fileId);
+  }
+}
+
+/** After the commit, a job deletes each file to which no photo, cover or avatar refers. Null ids are skipped. */
+export async function enqueueFileDeletion(client: PoolClient, fileIds: (string | null)[]): Promise<void> {
+  const nonNullFileIds = fileIds.filter((fileId) => fileId !== null);
+  if (nonNullFileIds.length > 0) await insertJob(client, FILE_DELETION_TASK, { fileIds: nonNullFileIds });
+}
+
+export async function deleteUnreferencedFiles(context: ServiceContext, fileIds: string[]): Promise<void> {
+  for (const fileId of await selectUnreferencedFileIds(context.databasePool, fileIds)) {
+    await context.mediaStorage.deleteImage(fileId);
+  }
+}
+
+/** An account can be deleted while its upload is processed. The lock keeps an image from being added afterwards. */
+export async function lockUploader(client: PoolClient, userId: string): Promise<{ avatarFileId: string | null }> {
+  const account = await lockAccountRow(client, userId);
+  if (!account) throw new ApiError(401, 'UNAUTHENTICATED', 'This account has been deleted.');
+  return account;
+}
