@@ -1,4 +1,4 @@
-import { toPoint, type Point, type Route } from '@sidelight/contracts';
+import { toCoordinate, toPoint, type Coordinate, type Point, type Route } from '@sidelight/contracts';
 import { Fragment, memo, type ReactElement } from 'react';
 import { AppMapMarker } from './AppMap.tsx';
 import { MeetingPinMarker } from './MeetingPin.tsx';
@@ -12,6 +12,11 @@ interface RouteOverlayProps {
   /** Dims the line up to this distance from the start. */
   walkedDistanceM?: number;
   hasStopLabels?: boolean;
+}
+
+/** The coordinates to which a map is fitted to show the whole overlay. */
+export function getOverlayCoordinates(route: Route, meetingPoint: Point | null): Coordinate[] {
+  return meetingPoint ? [toCoordinate(meetingPoint), ...route.geometry] : route.geometry;
 }
 
 /** The line, numbered stops and meeting pin, as children of `AppMap`. Its markers have a `zIndex` below 10. */

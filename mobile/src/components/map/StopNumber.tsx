@@ -6,9 +6,19 @@ import { AppText } from '../AppText.tsx';
 /** A disc of 26 points in a dark ring, which separates it from the route line. */
 export const STOP_NUMBER_SIZE = { width: 30, height: 30 };
 
-export function StopNumber({ number, isSelected }: { number: number; isSelected?: boolean }): ReactElement {
+interface StopNumberProps {
+  number: number;
+  color?: string;
+  ringColor?: string;
+}
+
+export function StopNumber({
+  number,
+  color = colors.text,
+  ringColor = mapColors.routeCasing,
+}: StopNumberProps): ReactElement {
   return (
-    <View style={[styles.disc, isSelected && styles.selected]}>
+    <View style={[styles.disc, { backgroundColor: color, borderColor: ringColor }]}>
       <AppText variant="caption" weight="extrabold" color="onPrimary" allowFontScaling={false}>
         {number}
       </AppText>
@@ -23,8 +33,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.round,
     borderWidth: 2,
-    borderColor: mapColors.routeCasing,
-    backgroundColor: colors.text,
   },
-  selected: { backgroundColor: colors.primaryTint },
 });

@@ -77,16 +77,23 @@ export function zoomCamera(camera: Camera, scale: number, focus: PlanePoint, vie
   return { zoom, center: offsetPoint(focusPoint, { x: x - focus.x, y: y - focus.y }, zoom) };
 }
 
+/** The size of the area into which coordinates are fitted. */
+export function getFitSize({ width, height, insets }: Viewport): { width: number; height: number } {
+  return {
+    width: Math.max(MIN_FIT_SIZE, width - 2 * FIT_MARGIN),
+    height: Math.max(MIN_FIT_SIZE, height - insets.top - insets.bottom - 2 * FIT_MARGIN),
+  };
+}
+
 /** The closest camera that shows all of `coordinates` between the insets. `coordinates` must be non-empty. */
-export function fitCamera(coordinates: Coordinate[], { width, height, insets }: Viewport): Camera {
+export function fitCamera(coordinates: Coordinate[], viewport: Viewport): Camera {
   const { south, west, north, east } = getBounds(coordinates);
   const northWest = projectToMercator({ lat: north, lng: west });
   const southEast = projectToMercator({ lat: south, lng: east });
   const center = unprojectFromMercator({ x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2 });
 
-  const fitWidth = Math.max(MIN_FIT_SIZE, width - 2 * FIT_MARGIN);
-  const fitHeight = Math.max(MIN_FIT_SIZE, height - insets.top - insets.bottom - 2 * FIT_MARGIN);
-  const worldSize = Math.min(fitWidth / (southEast.x - northWest.x), fitHeight / (southEast.y - northWest.y));
+  const { width, height } = getFitSize(viewport);
+  const worldSize = Math.min(width / (southEast.x - northWest.x), height / (southEast.y - northWest.y));
   if (worldSize === Infinity) return { center, zoom: STREET_ZOOM };
   return { center, zoom: Math.min(MAX_FIT_ZOOM, Math.log2(worldSize / WORLD_SIZE_AT_ZOOM_0)) };
 }

@@ -1,0 +1,57 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Marker, type MapMarker } from 'react-native-maps';
+import { CENTER_ANCHOR, type MapMarkerProps } from '../mapAdapter.ts';
+import { fromLatLng, toLatLng } from './mapConversion.ts';
+
+/** Google Maps copies a tracked marker into a bitmap on every frame, so tracking ends soon after each change. */
+const TRACKING_DURATION_MS = 500;
+
+export function PlatformMapMarker({
+  point,
+  accessibilityLabel,
+  size,
+  anchor = CENTER_ANCHOR,
+  zIndex,
+  opacity,
+  redrawKey = '',
+  onPress,
+  onDragEnd,
+  children,
+}: MapMarkerProps): ReactElement {
+  const markerRef = useRef<MapMarker>(null);
+  const [drawnKey, setDrawnKey] = useState<string | null>(null);
+
+  useEffect(() => {
+    // Android stops updating the bitmap by itself even while tracking, so it is redrawn before and after.
+    markerRef.current?.redraw();
+    const timer = setTimeout(() => {
+      markerRef.current?.redraw();
+      setDrawnKey(redrawKey);
+    }, TRACKING_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [redrawKey]);
+
+  return (
+    <Marker
+      ref={markerRef}
+      coordinate={toLatLng(point)}
+      accessibilityLabel={accessibilityLabel}
+      // Google Maps reads `anchor` and Apple Maps `centerOffset`.
+      anchor={anchor}
+      centerOffset={{ x: (0.5 - anchor.x) * size.width, y: (0.5 - anchor.y) * size.height }}
+      zIndex={zIndex}
+      opacity={opacity}
+      tracksViewChanges={drawnKey !== redrawKey}
+      draggable={onDragEnd !== undefined}
+      stopPropagation
+      onPress={() => onPress?.()}
+      onDragEnd={({ nativeEvent }) => onDragEnd?.(fromLatLng(nativeEvent.coordinate))}
+    >
+      {/* Without `collapsable={false}`, React Native removes this view and the bitmap is cropped. */}
+      <View collapsable={false} style={size}>
+        {children}
+      </View>
+    </Marker>
+  );
+}
