@@ -3,6 +3,8 @@
 CREATE TABLE walks (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   host_id uuid NOT NULL REFERENCES users,
+  -- Chosen by the phone, so that a retried creation finds the row of its first attempt.
+  client_id uuid,
   status text NOT NULL DEFAULT 'draft' CHECK (status IN ('draft', 'published', 'cancelled')),
   title text NOT NULL CHECK (char_length(title) BETWEEN 1 AND 80),
   description text NOT NULL DEFAULT '' CHECK (char_length(description) <= 2000),
@@ -34,6 +36,7 @@ CREATE TABLE walks (
   )
 );
 CREATE INDEX walks_host_index ON walks (host_id, start_at);
+CREATE UNIQUE INDEX walks_client_index ON walks (host_id, client_id) WHERE client_id IS NOT NULL;
 CREATE INDEX walks_source_index ON walks (source_walk_id) WHERE source_walk_id IS NOT NULL;
 -- For a radius search the planner picks the first index in sparse areas and the second in dense ones.
 CREATE INDEX walks_position_index ON walks (meeting_lat, meeting_lng, start_at) WHERE status = 'published';

@@ -1,6 +1,7 @@
-import type { MeetingPoint, WalkStatus } from '@sidelight/contracts';
+import { DEFAULT_CAPACITY, type MeetingPoint, type Route, type WalkStatus } from '@sidelight/contracts';
 import type { PoolClient } from 'pg';
 import type { Database } from '../database/pool.ts';
+import { createRouteOutline } from '../walks/routeOutline.ts';
 
 /** A walk row without its route, which is large and which few rules need. */
 export interface WalkRecord {
@@ -22,6 +23,22 @@ export interface WalkRecord {
   updatedAt: Date;
 }
 
+/** The values that a host edits. */
+export interface WalkFields extends Pick<
+  WalkRecord,
+  'title' | 'description' | 'startAt' | 'endAt' | 'timeZone' | 'capacity' | 'meetingPoint'
+> {
+  route: Route | null;
+}
+
+interface NewDraft {
+  hostId: string;
+  clientId?: string;
+  sourceWalkId?: string | null;
+  title: string;
+  createdAt: Date;
+}
+
 export const WALK_COLUMNS = `
   walks.id, walks.host_id AS "hostId", walks.status, walks.title, walks.description,
   walks.cover_file_id AS "coverFileId", walks.cover_thumbhash AS "coverThumbhash",
@@ -40,4 +57,72 @@ export async function findWalk(database: Database, walkId: string): Promise<Walk
 
 export async function lockWalkRow(client: PoolClient, walkId: string): Promise<void> {
   await client.query('SELECT FROM walks WHERE id = $1 FOR NO KEY UPDATE', [walkId]);
+}
+
+export async function selectWalkRoute(database: Database, walkId: string): Promise<Route | null> {
+  const { rows } = await database.query<{ route: Route | null }>('SELECT route FROM walks WHERE id = $1', [walkId]);
+  return rows.at(0)?.route ?? null;
+}
+
+/** Also inserts the host's participation. Returns the id of the existing walk when `clientId` was used before. */
+export async function upsertDraft(client: PoolClient, draft: NewDraft): Promise<string> {
+  const { hostId, clientId, sourceWalkId, title, createdAt } = draft;
+  const { rows } = await client.query<{ id: string }>(
+    `INSERT INTO walks (host_id, client_id, source_walk_id, title, capacity, time_zone, created_at, updated_at)
+     VALUES ($1, $2, $3, $4, $5, 'UTC', $6, $6)
+     ON CONFLICT (host_id, client_id) WHERE client_id IS NOT NULL DO UPDATE SET client_id = excluded.client_id
+     RETURNING id`,
+    [hostId, clientId, sourceWalkId, title, DEFAULT_CAPACITY, createdAt],
+  );
+  await client.query(
+    `INSERT INTO participations (walk_id, user_id, state, requested_at, decided_at)
+     VALUES ($1, $2, 'confirmed', $3, $3) ON CONFLICT DO NOTHING`,
+    [rows[0].id, hostId, createdAt],
+  );
+  return rows[0].id;
+}
+
+export async function updateWalkFields(
+  client: PoolClient,
+  walkId: string,
+  fields: WalkFields,
+  updatedAt: Date,
+): Promise<void> {
+  const { title, description, startAt, endAt, timeZone, capacity, meetingPoint, route } = fields;
+  await client.query(
+    `UPDATE walks SET
+       updated_at = $2,
+       title = $3, description = $4, start_at = $5, end_at = $6, time_zone = $7, capacity = $8,
+       meeting_lat = $9, meeting_lng = $10, meeting_address = $11, meeting_name = $12, meeting_note = $13,
+       route = $14, route_outline = $15, route_distance_m = $16
+     WHERE id = $1`,
+    [
+      ...[walkId, updatedAt],
+      ...[title, description, startAt, endAt, timeZone, capacity],
+      ...[meetingPoint?.lat, meetingPoint?.lng, meetingPoint?.address],
+      ...[meetingPoint?.name ?? '', meetingPoint?.note ?? ''],
+      ...[route, JSON.stringify(createRouteOutline(route?.geometry ?? [])), Math.round(route?.distanceM ?? 0)],
+    ],
+  );
+}
+
+export async function markWalkPublished(client: PoolClient, walkId: string, updatedAt: Date): Promise<void> {
+  await client.query(`UPDATE walks SET status = 'published', updated_at = $2 WHERE id = $1`, [walkId, updatedAt]);
+}
+
+export async function markWalkCancelled(
+  client: PoolClient,
+  walkId: string,
+  note: string,
+  updatedAt: Date,
+): Promise<void> {
+  await client.query(`UPDATE walks SET status = 'cancelled', cancellation_note = $2, updated_at = $3 WHERE id = $1`, [
+    walkId,
+    note,
+    updatedAt,
+  ]);
+}
+
+export async function deleteWalkRow(client: PoolClient, walkId: string): Promise<void> {
+  await client.query('DELETE FROM walks WHERE id = $1', [walkId]);
 }
