@@ -1,5 +1,7 @@
 import type { NotificationKind } from '@sidelight/contracts';
-import type { PushDevice, PushPayload, PushSender } from '../../backend/src/adapters/pushSender.ts';
+import type { PushPayload } from '../../backend/src/adapters/pushPayload.ts';
+import type { PushSender } from '../../backend/src/adapters/pushSender.ts';
+import type { PushDevice } from '../../backend/src/models/pushDevice.model.ts';
 
 export interface RecordedPush {
   userId: string;

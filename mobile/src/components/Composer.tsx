@@ -1,0 +1,113 @@
+import { formatCount, getTextLength } from '@sidelight/contracts';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { colors, radii, spacing } from '../config/theme.ts';
+import { useBottomPadding } from '../hooks/useBottomPadding.ts';
+import { AppText } from './AppText.tsx';
+import { AppTextInput } from './AppTextInput.tsx';
+import { IconButton } from './IconButton.tsx';
+
+const CONTROL_HEIGHT = 48;
+const MAX_FIELD_HEIGHT = 136;
+/** The counter appears when this many characters are left. */
+const COUNTER_THRESHOLD = 50;
+
+interface ComposerProps {
+  /** Names the input for screen readers, such as "Message". */
+  label: string;
+  placeholder: string;
+  value: string;
+  /** In code points. Longer text can be typed or pasted, but not sent. */
+  maxLength: number;
+  onChangeText: (text: string) => void;
+  onSend: () => void;
+  isBusy?: boolean;
+}
+
+/** A growing text input with a send button. Place it last in a `KeyboardAvoidingView` that reaches the screen's bottom. */
+export function Composer({
+  label,
+  placeholder,
+  value,
+  maxLength,
+  onChangeText,
+  onSend,
+  isBusy,
+}: ComposerProps): ReactElement {
+  const bottomPadding = useBottomPadding();
+  const { progress } = useReanimatedKeyboardAnimation();
+  // The keyboard covers the home indicator, so the padding for it shrinks as the keyboard rises.
+  const paddingStyle = useAnimatedStyle(() => ({
+    paddingBottom: interpolate(progress.value, [0, 1], [bottomPadding, spacing.md]),
+  }));
+  const textLength = getTextLength(value);
+  const remainingLength = maxLength - textLength;
+  const isTooLong = remainingLength < 0;
+
+  return (
+    <Animated.View style={[styles.composer, paddingStyle]}>
+      {remainingLength <= COUNTER_THRESHOLD && (
+        <AppText
+          aria-live="polite"
+          variant="caption"
+          color={isTooLong ? 'danger' : 'secondaryText'}
+          style={styles.counter}
+        >
+          {`${formatCount(Math.abs(remainingLength), 'character')} ${isTooLong ? 'too many' : 'left'}`}
+        </AppText>
+      )}
+      <View style={styles.row}>
+        <View style={styles.field}>
+          {/* This invisible copy sets the height, so that the field also resizes when `value` is set by code. */}
+          <AppText aria-hidden style={[styles.text, styles.sizer]}>
+            {`${value}\u200B`}
+          </AppText>
+          <AppTextInput
+            aria-label={label}
+            placeholder={placeholder}
+            value={value}
+            onChangeText={onChangeText}
+            multiline
+            textAlignVertical="top"
+            style={[StyleSheet.absoluteFill, styles.text]}
+          />
+        </View>
+        <IconButton
+          icon="arrow-up"
+          label="Send"
+          variant="primary"
+          isBusy={isBusy}
+          isDisabled={textLength === 0 || isTooLong}
+          onPress={onSend}
+          style={styles.sendButton}
+        />
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: {
+    gap: 6,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  counter: { marginLeft: 18 },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  field: {
+    flex: 1,
+    minHeight: CONTROL_HEIGHT,
+    maxHeight: MAX_FIELD_HEIGHT,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceRaised,
+    overflow: 'hidden',
+  },
+  text: { paddingHorizontal: 18, paddingTop: 13, paddingBottom: 13, fontSize: 16, lineHeight: 22 },
+  sizer: { opacity: 0 },
+  sendButton: { width: CONTROL_HEIGHT, height: CONTROL_HEIGHT },
+});
