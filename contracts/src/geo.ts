@@ -1,4 +1,15 @@
-import type { Point } from './geometry.ts';
+import { z } from 'zod';
+import { pointQuerySchema, type Point } from './geometry.ts';
+import { createTextSchema } from './text.ts';
+
+/** Long enough for a pasted map link. */
+const MAX_GEO_QUERY_LENGTH = 1000;
+
+export const citySearchQuerySchema = z.object({
+  query: createTextSchema({ label: 'The search', maxLength: MAX_GEO_QUERY_LENGTH }),
+});
+
+export const placeSearchQuerySchema = citySearchQuerySchema.extend(pointQuerySchema.shape);
 
 export interface City extends Point {
   name: string;
