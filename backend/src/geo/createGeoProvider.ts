@@ -1,8 +1,22 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'winston';
 import type { GeoProvider } from './geoProvider.ts';
+import { importBundledData } from './import/importBundledData.ts';
+import { computeRoute } from './routing/computeRoute.ts';
+import { createGraphLoader } from './routing/graphLoader.ts';
+import { searchCities } from './search/citySearch.ts';
+import { searchPlaces } from './search/placeSearch.ts';
+import { findAddress } from './search/reverseGeocoding.ts';
 
 /** Imports the bundled map data on first use of a database. */
-export function createGeoProvider(_databasePool: Pool, _logger: Logger): Promise<GeoProvider> {
-  return Promise.resolve({} as GeoProvider);
+export async function createGeoProvider(databasePool: Pool, logger: Logger): Promise<GeoProvider> {
+  await importBundledData(databasePool, (message) => logger.info(message));
+  const loadGraphs = createGraphLoader(databasePool);
+
+  return {
+    searchCities: (query) => searchCities(databasePool, query),
+    searchPlaces: (query, origin) => searchPlaces(databasePool, query, origin),
+    findAddress: (point) => findAddress(databasePool, point),
+    computeRoute: async (waypoints) => computeRoute(await loadGraphs(waypoints), waypoints),
+  };
 }

@@ -1,0 +1,47 @@
+import { readFile } from 'node:fs/promises';
+import { gunzipSync } from 'node:zlib';
+import { normalizeSearchText } from '@sidelight/contracts';
+import type { NewCity } from '../../models/city.model.ts';
+import { getCountrySearchText } from '../countries.ts';
+import { abbreviateWords } from '../search/abbreviations.ts';
+import { POSTAL_ABBREVIATIONS } from './postalAbbreviations.ts';
+
+function getSearchNames(name: string, alternateNameList: string): Pick<NewCity, 'primaryNames' | 'alternateNames'> {
+  const searchName = normalizeSearchText(name);
+  const primaryNames = [...new Set([searchName, abbreviateWords(searchName)])];
+  const alternateNames = [...new Set(alternateNameList.split(',').map(normalizeSearchText))];
+  return { primaryNames, alternateNames: alternateNames.filter((other) => other && !primaryNames.includes(other)) };
+}
+
+/** Reads the gzipped, tab-separated city list that backend/data/README.md describes. */
+export async function readGazetteer(filePath: string): Promise<NewCity[]> {
+  const text = gunzipSync(await readFile(filePath)).toString();
+  const lines = text.split('\n').slice(1).filter(Boolean);
+  const qualifiersByRegion = new Map<string, string>();
+
+  function getQualifiers(countryCode: string, region: string): string {
+    const key = `${countryCode} ${region}`;
+    const qualifiers =
+      qualifiersByRegion.get(key) ??
+      normalizeSearchText(
+        [region, POSTAL_ABBREVIATIONS[countryCode]?.[region], getCountrySearchText(countryCode)].join(' '),
+      );
+    qualifiersByRegion.set(key, qualifiers);
+    return qualifiers;
+  }
+
+  return lines.map((line, index) => {
+    const [name, region, countryCode, lat, lng, population, alternateNameList] = line.split('\t');
+    return {
+      id: index + 1,
+      name,
+      region: region || null,
+      countryCode,
+      lat: Number(lat),
+      lng: Number(lng),
+      population: Number(population),
+      qualifiers: getQualifiers(countryCode, region),
+      ...getSearchNames(name, alternateNameList),
+    };
+  });
+}

@@ -1,0 +1,30 @@
+import { join } from 'node:path';
+import type { Pool } from 'pg';
+import { runInTransaction } from '../../database/pool.ts';
+import { hasCities, insertCities } from '../../models/city.model.ts';
+import { lockMapData } from '../../models/region.model.ts';
+import { DATA_DIRECTORY } from '../../paths.ts';
+import { readGazetteer } from './gazetteer.ts';
+import type { ProgressListener } from './osmFile.ts';
+import { readRegion } from './readRegion.ts';
+import { storeRegion } from './storeRegion.ts';
+
+/** Imports the gazetteer and the bundled region in one transaction, unless the database already has them. */
+export async function importBundledData(databasePool: Pool, onProgress: ProgressListener): Promise<void> {
+  // Checked before locking, so that a server start does not wait for a region import in progress.
+  if (await hasCities(databasePool)) return;
+
+  await runInTransaction(databasePool, async (client) => {
+    await lockMapData(client);
+    if (await hasCities(client)) return;
+
+    onProgress('Importing the bundled map data');
+    const cities = await readGazetteer(join(DATA_DIRECTORY, 'cities.tsv.gz'));
+    // The extract is parsed while PostgreSQL indexes the cities.
+    const [region] = await Promise.all([
+      readRegion(join(DATA_DIRECTORY, 'gothenburg.osm.pbf')),
+      insertCities(client, cities),
+    ]);
+    await storeRegion(client, 'gothenburg', region);
+  });
+}
