@@ -23,7 +23,9 @@ export async function sendRequest<Body>(
     synchronizeClock(Number(response.headers[SERVER_TIME_HEADER]), sentAtMs);
     return response.data;
   } catch (error) {
-    const requestError = toRequestError(error as AxiosError<ApiErrorBody>);
+    const axiosError = error as AxiosError<ApiErrorBody>;
+    synchronizeClock(Number(axiosError.response?.headers[SERVER_TIME_HEADER]), sentAtMs);
+    const requestError = toRequestError(axiosError);
     if (token && requestError.code === 'UNAUTHENTICATED') expireSession(token);
     throw requestError;
   }

@@ -13,6 +13,13 @@ export interface AvatarUser {
   isDeleted?: boolean;
 }
 
+interface AvatarProps {
+  user: AvatarUser;
+  size?: number;
+  /** Greys the avatar out, as for a stale position. */
+  isMuted?: boolean;
+}
+
 function getInitials(displayName: string): string {
   const firstLetters = displayName
     .split(/\s+/)
@@ -26,13 +33,18 @@ function getAvatarColor(userId: string): string {
 }
 
 /** Decorative: show or label the person's name beside it. The initials stay visible until the picture loads. */
-export function Avatar({ user, size = 44 }: { user: AvatarUser; size?: number }): ReactElement {
+export function Avatar({ user, size = 44, isMuted = user.isDeleted }: AvatarProps): ReactElement {
   const initials = user.isDeleted ? '' : getInitials(user.displayName ?? '');
-  const backgroundColor = user.isDeleted ? colors.surfaceRaised : getAvatarColor(user.id);
+  const backgroundColor = isMuted ? colors.track : getAvatarColor(user.id);
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
       {initials ? (
-        <AppText weight="bold" allowFontScaling={false} style={{ fontSize: size * 0.37, lineHeight: size * 0.5 }}>
+        <AppText
+          weight="bold"
+          color={isMuted ? 'bodyText' : 'text'}
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.37, lineHeight: size * 0.5 }}
+        >
           {initials}
         </AppText>
       ) : (
@@ -43,7 +55,7 @@ export function Avatar({ user, size = 44 }: { user: AvatarUser; size?: number })
           source={getMediaUrl(user.avatarUrl)}
           recyclingKey={user.id}
           accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, isMuted && styles.mutedPicture]}
         />
       )}
     </View>
@@ -52,4 +64,5 @@ export function Avatar({ user, size = 44 }: { user: AvatarUser; size?: number })
 
 const styles = StyleSheet.create({
   avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round, overflow: 'hidden' },
+  mutedPicture: { opacity: 0.35 },
 });

@@ -1,6 +1,6 @@
 const MAX_ROUND_TRIP_MS = 4000;
 
-let clockOffsetMs = 0;
+let clockOffsetMs: number | undefined;
 
 /** Estimates the error of the phone's clock from one response. A slow round trip is too imprecise and is ignored. */
 export function synchronizeClock(serverTimeMs: number, sentAtMs: number): void {
@@ -9,7 +9,16 @@ export function synchronizeClock(serverTimeMs: number, sentAtMs: number): void {
   clockOffsetMs = Math.round(serverTimeMs - (sentAtMs + roundTripMs / 2));
 }
 
+export function getClockOffsetMs(): number {
+  return clockOffsetMs ?? 0;
+}
+
+/** Applies an offset that an earlier process stored, unless a response has already given a newer one. */
+export function restoreClockOffset(offsetMs: number): void {
+  clockOffsetMs ??= offsetMs;
+}
+
 /** Converts a time of the phone's clock, by default the current one, to the server's clock. */
 export function getServerTime(phoneTimeMs: number = Date.now()): Date {
-  return new Date(phoneTimeMs + clockOffsetMs);
+  return new Date(phoneTimeMs + getClockOffsetMs());
 }

@@ -12,6 +12,8 @@ export type WalkTimes = Pick<
   'startAt' | 'endAt' | 'startUtcOffsetMinutes' | 'endUtcOffsetMinutes' | 'timeZone'
 >;
 
+type WalkStart = Pick<WalkTimes, 'startAt' | 'startUtcOffsetMinutes' | 'timeZone'>;
+
 function getPhoneUtcOffsetMinutes(instant: Instant): number {
   return -new Date(instant).getTimezoneOffset();
 }
@@ -51,13 +53,13 @@ export function getRelativeDayName(instant: Instant, now: Date, utcOffsetMinutes
 }
 
 /** " Toronto time" when the walk's offset differs from the phone's; otherwise empty. */
-export function getTimeZoneSuffix(walk: WalkTimes): string {
+export function getTimeZoneSuffix(walk: WalkStart): string {
   if (walk.startUtcOffsetMinutes === getPhoneUtcOffsetMinutes(walk.startAt)) return '';
   return ` ${formatTimeZoneName(walk.timeZone)}`;
 }
 
 /** "16:30", with the zone when it differs from the phone's. */
-export function formatStartTime(walk: WalkTimes): string {
+export function formatStartTime(walk: WalkStart): string {
   return formatTime(walk.startAt, walk.startUtcOffsetMinutes) + getTimeZoneSuffix(walk);
 }
 
