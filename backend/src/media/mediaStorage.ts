@@ -1,4 +1,4 @@
-import { mkdir, rm } from 'node:fs/promises';
+import { copyFile, mkdir, rm } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { createImagePool } from './imagePool.ts';
 import type { ProcessedImage } from './imageTask.ts';
@@ -19,6 +19,7 @@ export interface MediaStorage {
   getImagePath: (location: ImageLocation, size: ImageSize) => string;
   /** Writes every size of the JPEG or HEIC file at `sourcePath`. Rejects with an `ApiError` for an unusable file. */
   writeImage: (sourcePath: string, location: ImageLocation) => Promise<ProcessedImage>;
+  copyImage: (source: ImageLocation, destination: ImageLocation) => Promise<void>;
   deleteImage: (fileId: string) => Promise<void>;
   close: () => Promise<void>;
 }
@@ -41,11 +42,16 @@ export async function createMediaStorage(mediaDirectory: string): Promise<MediaS
     return imagePool.processImage({ sourcePath, outputPaths });
   }
 
+  async function copyImage(source: ImageLocation, destination: ImageLocation): Promise<void> {
+    await mkdir(dirname(getImagePath(destination, 'full')), { recursive: true });
+    for (const size of IMAGE_SIZES) await copyFile(getImagePath(source, size), getImagePath(destination, size));
+  }
+
   async function deleteImage(fileId: string): Promise<void> {
     for (const visibility of IMAGE_VISIBILITIES) {
       for (const size of IMAGE_SIZES) await rm(getImagePath({ fileId, visibility }, size), { force: true });
     }
   }
 
-  return { spoolDirectory, getImagePath, writeImage, deleteImage, close: imagePool.close };
+  return { spoolDirectory, getImagePath, writeImage, copyImage, deleteImage, close: imagePool.close };
 }

@@ -22,22 +22,32 @@ export interface StoredImage extends ProcessedImage {
  * Processes the file at `sourcePath`, then runs `saveReference` in a transaction. The image is kept only if that
  * transaction commits a row that refers to its `fileId`.
  */
-export async function storeImage<Result>(
+export function storeImage<Result>(
   context: ServiceContext,
   sourcePath: string,
   visibility: ImageVisibility,
   saveReference: (client: PoolClient, image: StoredImage) => Promise<Result>,
 ): Promise<Result> {
-  const fileId = randomUUID();
-  // This job deletes the image if the process ends before the `finally` block completes.
-  await insertDelayedDeletionJob(context.databasePool, fileId);
-  try {
+  return runWithNewFileId(context, async (fileId) => {
     const image = await context.mediaStorage.writeImage(sourcePath, { fileId, visibility });
-    return await runInTransaction(context.databasePool, (client) => saveReference(client, { ...image, fileId }));
-  } finally {
-    await deleteUnreferencedFiles(context, [fileId]);
-    await deleteDelayedDeletionJob(context.databasePool, fileId);
-  }
+    return runInTransaction(context.databasePool, (client) => saveReference(client, { ...image, fileId }));
+  });
+}
+
+/** As `storeImage`, for a copy of a stored cover. Without a source, `saveReference` receives null. */
+export function copyCoverImage<Result>(
+  context: ServiceContext,
+  sourceFileId: string | null,
+  saveReference: (client: PoolClient, fileId: string | null) => Promise<Result>,
+): Promise<Result> {
+  if (sourceFileId === null) return runInTransaction(context.databasePool, (client) => saveReference(client, null));
+  return runWithNewFileId(context, async (fileId) => {
+    await context.mediaStorage.copyImage(
+      { fileId: sourceFileId, visibility: 'public' },
+      { fileId, visibility: 'public' },
+    );
+    return runInTransaction(context.databasePool, (client) => saveReference(client, fileId));
+  });
 }
 
 /** After the commit, a job deletes each file to which no photo, cover or avatar refers. Null ids are skipped. */
@@ -57,4 +67,20 @@ export async function lockUploader(client: PoolClient, userId: string): Promise<
   const account = await lockAccountRow(client, userId);
   if (!account) throw new ApiError(401, 'UNAUTHENTICATED', 'This account has been deleted.');
   return account;
+}
+
+/** Deletes the files that `operation` wrote under `fileId`, unless it committed a row that refers to them. */
+async function runWithNewFileId<Result>(
+  context: ServiceContext,
+  operation: (fileId: string) => Promise<Result>,
+): Promise<Result> {
+  const fileId = randomUUID();
+  // This job does the same if the process ends before the `finally` block completes.
+  await insertDelayedDeletionJob(context.databasePool, fileId);
+  try {
+    return await operation(fileId);
+  } finally {
+    await deleteUnreferencedFiles(context, [fileId]);
+    await deleteDelayedDeletionJob(context.databasePool, fileId);
+  }
 }
