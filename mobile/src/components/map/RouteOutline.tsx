@@ -13,7 +13,7 @@ interface RouteOutlineProps {
 }
 
 /** Centres the route in the box, as large as `margin` allows and in its true proportions. */
-function fitToBox(coordinates: Coordinate[], width: number, height: number, margin: number): PlanePoint[] {
+export function fitToBox(coordinates: Coordinate[], width: number, height: number, margin: number): PlanePoint[] {
   const startLng = coordinates[0][1];
   const positions = coordinates.map(([lat, lng]) => projectToMercator({ lat, lng: wrapLongitude(lng - startLng) }));
   const xValues = positions.map(({ x }) => x);
