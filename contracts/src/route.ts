@@ -42,10 +42,13 @@ export const waypointsSchema = z
     when: ({ issues }) => issues.length === 0,
   });
 
-const routeStopSchema = z.object({
-  waypointIndex: z.int().min(0),
-  name: createTextSchema({ label: 'A stop’s name', minLength: 1, maxLength: MAX_STOP_NAME_LENGTH }),
+export const stopNameSchema = createTextSchema({
+  label: 'A stop’s name',
+  minLength: 1,
+  maxLength: MAX_STOP_NAME_LENGTH,
 });
+
+const routeStopSchema = z.object({ waypointIndex: z.int().min(0), name: stopNameSchema });
 
 export const routeInputSchema = z
   .object({
@@ -73,6 +76,11 @@ export type RouteInput = z.infer<typeof routeInputSchema>;
 /** Distance along the route from its start to the waypoint. */
 export function getWaypointDistanceM(route: Pick<SnappedRoute, 'legs'>, waypointIndex: number): number {
   return route.legs.slice(0, waypointIndex).reduce((totalM, leg) => totalM + leg.distanceM, 0);
+}
+
+/** True when the route returns to its first waypoint. */
+export function isLoop(waypoints: Coordinate[]): boolean {
+  return waypoints.length > 2 && getPathLengthM([waypoints[0], waypoints[waypoints.length - 1]]) < 1;
 }
 
 export function getLegGeometry({ geometry, legs }: SnappedRoute, legIndex: number): Coordinate[] {

@@ -9,17 +9,25 @@ interface MapPanelProps {
   onHeightChange?: (height: number) => void;
   /** False while the keyboard belongs to an input outside the panel. Defaults to true. */
   isAboveKeyboard?: boolean;
+  onTouchStart?: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Covers the bottom of a full-screen map, as tall as its content. */
-export function MapPanel({ onHeightChange, isAboveKeyboard = true, style, children }: MapPanelProps): ReactElement {
+export function MapPanel({
+  onHeightChange,
+  isAboveKeyboard = true,
+  onTouchStart,
+  style,
+  children,
+}: MapPanelProps): ReactElement {
   const paddingBottom = useBottomPadding();
   return (
     <KeyboardStickyView enabled={isAboveKeyboard} offset={{ opened: paddingBottom - spacing.md }} style={styles.frame}>
       <View
         onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeightChange?.(layout.height)}
+        onTouchStart={onTouchStart}
         style={[styles.panel, { paddingBottom }, style]}
       >
         {children}

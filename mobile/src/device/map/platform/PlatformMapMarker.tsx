@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Marker, type MapMarker } from 'react-native-maps';
+import { Marker, type MapMarker, type MarkerDragStartEndEvent } from 'react-native-maps';
 import { CENTER_ANCHOR, type MapMarkerProps } from '../mapAdapter.ts';
 import { fromLatLng, toLatLng } from './mapConversion.ts';
 
@@ -21,6 +21,7 @@ export function PlatformMapMarker({
 }: MapMarkerProps): ReactElement {
   const markerRef = useRef<MapMarker>(null);
   const [drawnKey, setDrawnKey] = useState<string | null>(null);
+  const [dragCount, setDragCount] = useState(0);
 
   useEffect(() => {
     // Android stops updating the bitmap by itself even while tracking, so it is redrawn before and after.
@@ -31,6 +32,17 @@ export function PlatformMapMarker({
     }, TRACKING_DURATION_MS);
     return () => clearTimeout(timer);
   }, [redrawKey]);
+
+  // A native marker stays where it was dropped, even when the caller refuses the move and leaves `point` unchanged.
+  const restorePosition = useEffectEvent(() => markerRef.current?.setCoordinates(toLatLng(point)));
+  useEffect(() => {
+    if (dragCount > 0) restorePosition();
+  }, [dragCount]);
+
+  function handleDragEnd({ nativeEvent }: MarkerDragStartEndEvent): void {
+    onDragEnd?.(fromLatLng(nativeEvent.coordinate));
+    setDragCount(dragCount + 1);
+  }
 
   return (
     <Marker
@@ -46,7 +58,7 @@ export function PlatformMapMarker({
       draggable={onDragEnd !== undefined}
       stopPropagation
       onPress={() => onPress?.()}
-      onDragEnd={({ nativeEvent }) => onDragEnd?.(fromLatLng(nativeEvent.coordinate))}
+      onDragEnd={handleDragEnd}
     >
       {/* Without `collapsable={false}`, React Native removes this view and the bitmap is cropped. */}
       <View collapsable={false} style={size}>

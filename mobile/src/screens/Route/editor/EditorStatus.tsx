@@ -1,0 +1,69 @@
+import type { Dispatch, ReactElement } from 'react';
+import { useIsOffline } from '../../../stores/connectivityStore.ts';
+import { getTimeWindowMinutes, useWalkEditorStore } from '../../../stores/walkEditorStore.ts';
+import { formatDuration } from '../../../utils/numberFormat.ts';
+import { MapHint, MapHintStack } from '../MapHint.tsx';
+import type { EditorAction, EditorState } from './editorState.ts';
+
+interface EditorStatusProps {
+  state: EditorState;
+  durationMinutes: number;
+  hasStraightLegs: boolean;
+  hasSnappingError: boolean;
+  onRetry: () => void;
+  dispatch: Dispatch<EditorAction>;
+}
+
+export function EditorStatus({
+  state,
+  durationMinutes,
+  hasStraightLegs,
+  hasSnappingError,
+  onRetry,
+  dispatch,
+}: EditorStatusProps): ReactElement {
+  const isOffline = useIsOffline();
+  const excessMinutes = durationMinutes - (useWalkEditorStore(getTimeWindowMinutes) ?? Infinity);
+  const isMoving = state.mode === 'moving';
+  // Advice gives way to a message with an action, so that the hints never cover much of the map.
+  const isAdviceShown = !isMoving && !hasSnappingError && state.refusalMessage === null;
+
+  function resetMode(): void {
+    dispatch({ type: 'resetMode' });
+  }
+
+  return (
+    <MapHintStack>
+      {isMoving && (
+        <MapHint
+          icon="move"
+          color="primaryTint"
+          message="Tap where this point should go."
+          action={{ label: 'Cancel', onPress: resetMode }}
+        />
+      )}
+      {state.refusalMessage !== null && (
+        <MapHint
+          icon="alert-circle"
+          color="danger"
+          message={state.refusalMessage}
+          action={{ label: 'OK', onPress: resetMode }}
+        />
+      )}
+      {hasSnappingError && (
+        <MapHint
+          icon={isOffline ? 'cloud-offline' : 'alert-circle'}
+          color="warning"
+          message={`${isOffline ? 'You’re offline' : 'The paths didn’t load'}. Your points are kept.`}
+          action={{ label: 'Retry', onPress: onRetry }}
+        />
+      )}
+      {isAdviceShown && excessMinutes > 0 && (
+        <MapHint icon="time" color="warning" message={`Runs ${formatDuration(excessMinutes)} past the walk’s end`} />
+      )}
+      {isAdviceShown && hasStraightLegs && (
+        <MapHint icon="trail-sign" color="warning" message="Amber lines follow no mapped path" />
+      )}
+    </MapHintStack>
+  );
+}
