@@ -1,23 +1,28 @@
 import type { ServiceContext } from '../context.ts';
-import { selectParticipantIds } from '../models/membership.model.ts';
+import { selectMemberWalkIds, selectParticipantIds } from '../models/membership.model.ts';
 import type { Session } from '../models/session.model.ts';
 
 // Call these functions after the commit of the change that they announce.
 
 export function grantRealtimeAccess(context: ServiceContext, walkId: string, userId: string): void {
+  context.locationFixStore.walkCache.invalidateWalk(walkId);
   context.realtimePublisher.addUserToWalk(walkId, userId);
 }
 
 export function revokeRealtimeAccess(context: ServiceContext, walkId: string, userId: string): void {
+  context.locationFixStore.walkCache.invalidateWalk(walkId);
+  context.locationFixStore.removeFix(walkId, userId, context.clock.getCurrentTime());
   context.realtimePublisher.removeUserFromWalk(walkId, userId);
 }
 
 export function endSessionRealtimeAccess(context: ServiceContext, session: Session): void {
+  context.locationFixStore.removeUserFixes(session.userId, context.clock.getCurrentTime());
   context.realtimePublisher.disconnectSession(session.id);
 }
 
 /** Announces any change of a walk or of its participations to everyone who has a participation in it. */
 export async function publishWalkChange(context: ServiceContext, walkId: string): Promise<void> {
+  context.locationFixStore.walkCache.invalidateWalk(walkId);
   const userIds = await selectParticipantIds(context.databasePool, walkId, [
     'requested',
     'waitlisted',
@@ -28,5 +33,19 @@ export async function publishWalkChange(context: ServiceContext, walkId: string)
   context.realtimePublisher.toUsers(userIds).emit('walk:changed', { walkId });
 }
 
-/** Applies a new or removed block between the two users to the live maps of their walks. */
-export function publishBlockChange(_context: ServiceContext, _userId: string, _otherUserId: string): void {}
+/** Removes the two users from each other's live maps. After an unblock, each reappears with their next fix. */
+export async function publishBlockChange(context: ServiceContext, userId: string, otherUserId: string): Promise<void> {
+  const walkIds = await selectMemberWalkIds(context.databasePool, userId);
+  const otherWalkIds = new Set(await selectMemberWalkIds(context.databasePool, otherUserId));
+  for (const walkId of walkIds.filter((id) => otherWalkIds.has(id))) {
+    context.locationFixStore.walkCache.invalidateWalk(walkId);
+    hideSharer(context, walkId, userId, otherUserId);
+    hideSharer(context, walkId, otherUserId, userId);
+  }
+}
+
+/** The event is the same as when the sharer stops sharing, so it does not reveal a block. */
+function hideSharer(context: ServiceContext, walkId: string, sharerId: string, viewerId: string): void {
+  if (!context.locationFixStore.getSharer(walkId, sharerId)) return;
+  context.realtimePublisher.toUsers([viewerId]).emit('loc:update', { walkId, fixes: [], removedUserIds: [sharerId] });
+}

@@ -1,4 +1,12 @@
+import { socketFixSchema } from '@sidelight/contracts';
 import type { ServiceContext } from '../context.ts';
+import { recordFix } from '../services/location.service.ts';
+import { registerEventHandler } from './socketEvent.ts';
 import type { ClientSocket } from './socketTypes.ts';
 
-export function registerLocationHandlers(_context: ServiceContext, _socket: ClientSocket): void {}
+export function registerLocationHandlers(context: ServiceContext, socket: ClientSocket): void {
+  registerEventHandler(context, socket, 'loc:fix', (payload) => {
+    const { walkId, ...input } = socketFixSchema.parse(payload);
+    return recordFix(context, walkId, socket.data.session.userId, input);
+  });
+}
