@@ -1,0 +1,117 @@
+import { getWalkPhase, type Point, type PublishedWalk } from '@sidelight/contracts';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { Divider } from '../../components/Divider.tsx';
+import { AppMap } from '../../components/map/AppMap.tsx';
+import { useMapTopBarHeight } from '../../components/map/MapTopBar.tsx';
+import { colors, sizes, spacing } from '../../config/theme.ts';
+import { canReadPosition } from '../../device/location/locationAdapter.ts';
+import { useBottomPadding } from '../../hooks/useBottomPadding.ts';
+import { useAppNavigation } from '../../navigation/routes.ts';
+import { requestForegroundAccess } from '../../stores/locationAccessStore.ts';
+import { LiveDrawer } from './LiveDrawer.tsx';
+import { LiveMapControls } from './LiveMapControls.tsx';
+import { LiveMapLayers } from './LiveMapLayers.tsx';
+import { LiveMapNotice } from './LiveMapNotice.tsx';
+import { LiveMapTopBar } from './LiveMapTopBar.tsx';
+import { LocationBlockedSheet } from './LocationBlockedSheet.tsx';
+import { SharingControl } from './SharingControl.tsx';
+import { getGroupFrame, useMapCamera, type CameraTarget } from './useMapCamera.ts';
+import { useLiveWalk } from './useLiveWalk.ts';
+
+const ESTIMATED_COLLAPSED_HEIGHT = 155;
+const EXPANDED_WINDOW_FRACTION = 0.52;
+
+/** The Live Map while the sharing window is open. */
+export function OpenLiveMap({ walk }: { walk: PublishedWalk }): ReactElement {
+  const navigation = useAppNavigation();
+  const liveWalk = useLiveWalk(walk);
+  const [cameraTarget, setCameraTarget] = useState<CameraTarget>('group');
+  const [selectedUserId, setSelectedUserId] = useState<string | null>(null);
+  const [isBlockedSheetOpen, setIsBlockedSheetOpen] = useState(false);
+
+  const [noticeHeight, setNoticeHeight] = useState(0);
+  const [collapsedHeight, setCollapsedHeight] = useState(ESTIMATED_COLLAPSED_HEIGHT);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const drawerTop = useSharedValue(0);
+  const topBarHeight = useMapTopBarHeight();
+  const paddingBottom = useBottomPadding() - spacing.sm;
+  const windowHeight = useWindowDimensions().height;
+  const expandedHeight = Math.max(Math.round(windowHeight * EXPANDED_WINDOW_FRACTION), collapsedHeight + sizes.field);
+  const insets = { top: topBarHeight + noticeHeight, bottom: isExpanded ? expandedHeight : collapsedHeight };
+  const mapRef = useMapCamera(liveWalk, cameraTarget, insets.top + insets.bottom);
+
+  const selectWalker = useCallback((userId: string, point: Point) => {
+    setSelectedUserId(userId);
+    setCameraTarget({ lat: point.lat, lng: point.lng });
+    setIsExpanded(false);
+  }, []);
+
+  async function locateViewer(): Promise<void> {
+    if (!canReadPosition(await requestForegroundAccess())) setIsBlockedSheetOpen(true);
+    else setCameraTarget(liveWalk.viewerPosition ?? 'group');
+  }
+
+  function followGroup(): void {
+    setSelectedUserId(null);
+    setCameraTarget('group');
+  }
+
+  const openChat = (): void => navigation.navigate('Chat', { walkId: walk.id }, { pop: true });
+
+  return (
+    <View style={styles.screen}>
+      <View style={styles.mapArea}>
+        <AppMap
+          ref={mapRef}
+          accessibilityLabel="Live map"
+          initialCoordinates={getGroupFrame(liveWalk)}
+          insets={insets}
+          onPress={() => setSelectedUserId(null)}
+          onPanStart={() => setCameraTarget(null)}
+        >
+          <LiveMapLayers liveWalk={liveWalk} selectedUserId={selectedUserId} onSelect={selectWalker} />
+        </AppMap>
+        <LiveMapControls
+          drawerTop={drawerTop}
+          unreadMessageCount={walk.unreadMessageCount}
+          isFollowingGroup={cameraTarget === 'group'}
+          onFollowGroup={followGroup}
+          onLocate={() => void locateViewer()}
+          onOpenChat={openChat}
+        />
+        <LiveMapTopBar title={walk.title} isLive={getWalkPhase(walk, liveWalk.now) === 'live'} />
+        <View
+          aria-live="polite"
+          onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}
+          style={[styles.notice, { top: topBarHeight }]}
+        >
+          <LiveMapNotice liveWalk={liveWalk} onOpenChat={openChat} />
+        </View>
+        <LiveDrawer
+          liveWalk={liveWalk}
+          collapsedHeight={collapsedHeight}
+          expandedHeight={expandedHeight}
+          isExpanded={isExpanded}
+          animatedTop={drawerTop}
+          onCollapsedHeightChange={setCollapsedHeight}
+          onExpandedChange={setIsExpanded}
+          onSelect={selectWalker}
+        />
+      </View>
+      <View style={[styles.footer, { paddingBottom }]}>
+        <Divider />
+        <SharingControl walk={walk} />
+      </View>
+      {isBlockedSheetOpen && <LocationBlockedSheet onClose={() => setIsBlockedSheetOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  mapArea: { flex: 1, overflow: 'hidden' },
+  notice: { position: 'absolute', left: spacing.lg, right: spacing.lg, paddingTop: spacing.sm },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
+});
