@@ -5,7 +5,7 @@ import typescriptEslint from 'typescript-eslint';
 const TEST_FILES = ['**/test/**', 'e2e/**', 'vitest.config.ts'];
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '.data/', 'mobile/ios/', 'mobile/android/', '**/test-results/']),
+  globalIgnores(['**/dist/', '**/.expo/', 'mobile/ios/', 'mobile/android/', '**/test-results/']),
   {
     files: ['mobile/**', 'dev/preview/**'],
     extends: [expoConfig],

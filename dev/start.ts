@@ -1,4 +1,4 @@
-import { networkInterfaces } from 'node:os';
+import { homedir, networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import concurrently from 'concurrently';
 import { createLogger } from '../backend/src/config/logger.ts';
@@ -13,6 +13,8 @@ import { createDevelopmentSettings } from './backend/developmentSettings.ts';
 import { seedDemoData } from './seed/seedDemoData.ts';
 
 const ROOT_DIRECTORY = join(import.meta.dirname, '..');
+// Outside the checkout, like the database whose rows refer to these files.
+const MEDIA_DIRECTORY = process.env.MEDIA_DIRECTORY || join(homedir(), '.cache/sidelight/media');
 const API_PORT = Number(process.env.PORT || 4000);
 const PHONE_BUNDLER_PORT = Number(process.env.PHONE_BUNDLER_PORT || 8081);
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT || 8082);
@@ -56,7 +58,7 @@ async function main(): Promise<void> {
   const adapters = createDevelopmentAdapters(console.log);
   const publicUrl = process.env.PUBLIC_URL || `http://${getLocalNetworkAddress()}:${API_PORT}`;
   const settings = {
-    ...createDevelopmentSettings(join(ROOT_DIRECTORY, '.data/media')),
+    ...createDevelopmentSettings(MEDIA_DIRECTORY),
     port: API_PORT,
     host: '0.0.0.0',
     publicUrl,

@@ -15,3 +15,5 @@ export async function getDemoUser(backend, accountKey) {
     ...createApiClient(backend, token),
   };
 }
+
+export { getDemoWalkId } from '../../dev/seed/demoIds.ts';

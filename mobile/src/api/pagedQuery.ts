@@ -4,13 +4,15 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { api } from './client.ts';
+import { queryClient } from './queryClient.ts';
 
 export type PagedQuery<PageBody> = UseInfiniteQueryResult<InfiniteData<PageBody>>;
 
-interface PagedQueryOptions {
+export interface PagedQueryOptions {
   /** `params` is appended to it. */
   queryKey: QueryKey;
   url: string;
@@ -21,17 +23,31 @@ interface PagedQueryOptions {
   hasPreviousDataAsPlaceholder?: boolean;
 }
 
-export function usePagedQuery<PageBody extends Page<unknown>>(options: PagedQueryOptions): PagedQuery<PageBody> {
+function toInfiniteQueryOptions<PageBody extends Page<unknown>>(
+  options: PagedQueryOptions,
+): UseInfiniteQueryOptions<PageBody, Error, InfiniteData<PageBody>, QueryKey, string | null> {
   const { queryKey, url, params = {}, isEnabled = true, isTransient, hasPreviousDataAsPlaceholder } = options;
-  return useInfiniteQuery({
+  return {
     queryKey: [...queryKey, params],
     queryFn: ({ pageParam }) => api.get<PageBody>(url, { ...params, cursor: pageParam }),
-    initialPageParam: null as string | null,
+    initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: hasPreviousDataAsPlaceholder ? keepPreviousData : undefined,
     enabled: isEnabled,
     meta: { isTransient },
-  });
+  };
+}
+
+export function usePagedQuery<PageBody extends Page<unknown>>(options: PagedQueryOptions): PagedQuery<PageBody> {
+  return useInfiniteQuery(toInfiniteQueryOptions<PageBody>(options));
+}
+
+/** Loads up to `pageCount` pages into the cache, or as many as it already holds. */
+export function fetchPagedQuery<PageBody extends Page<unknown>>(
+  options: PagedQueryOptions,
+  pageCount?: number,
+): Promise<InfiniteData<PageBody>> {
+  return queryClient.fetchInfiniteQuery({ ...toInfiniteQueryOptions<PageBody>(options), pages: pageCount });
 }
 
 export function getPagedItems<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
