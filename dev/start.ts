@@ -5,12 +5,15 @@ import { createLogger } from '../backend/src/config/logger.ts';
 import { migrateDatabase } from '../backend/src/database/migrate.ts';
 import { createDatabasePool } from '../backend/src/database/pool.ts';
 import { createGeoProvider } from '../backend/src/geo/createGeoProvider.ts';
+import { insertSession } from '../backend/src/models/session.model.ts';
 import { startServer } from '../backend/src/startServer.ts';
 import { createDatabaseIfMissing, DATABASE_URL } from './backend/databaseAdmin.ts';
 import { createDevelopmentAdapters } from './backend/developmentAdapters.ts';
 import { createDevelopmentRoutes } from './backend/developmentRoutes.ts';
 import { createDevelopmentSettings } from './backend/developmentSettings.ts';
+import { getDemoWalkId } from './seed/demoIds.ts';
 import { seedDemoData } from './seed/seedDemoData.ts';
+import { startSimulatedWalkers } from './seed/simulatedWalkers.ts';
 
 const ROOT_DIRECTORY = join(import.meta.dirname, '..');
 // Outside the checkout, like the database whose rows refer to these files.
@@ -18,6 +21,10 @@ const MEDIA_DIRECTORY = process.env.MEDIA_DIRECTORY || join(homedir(), '.cache/s
 const API_PORT = Number(process.env.PORT || 4000);
 const PHONE_BUNDLER_PORT = Number(process.env.PHONE_BUNDLER_PORT || 8081);
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT || 8082);
+const LOOPBACK_API_URL = `http://127.0.0.1:${API_PORT}`;
+
+/** Members of the live demo walk, its host first. */
+const SIMULATED_WALKERS = ['jon', 'kenji', 'aiko', 'theo', 'lena'] as const;
 
 /** The address at which a phone on the same network reaches this computer. */
 function getLocalNetworkAddress(): string {
@@ -39,7 +46,7 @@ async function runBundlers(publicUrl: string): Promise<void> {
       name: 'preview',
       command: `expo start --web --localhost --port ${PREVIEW_PORT}`,
       cwd: join(ROOT_DIRECTORY, 'dev/preview'),
-      env: { ...expoEnvironment, EXPO_PUBLIC_API_URL: `http://127.0.0.1:${API_PORT}` },
+      env: { ...expoEnvironment, EXPO_PUBLIC_API_URL: LOOPBACK_API_URL },
     },
   ];
   await concurrently(commands, { killOthersOn: 'failure', prefixColors: 'auto' }).result.catch(() => {
@@ -67,12 +74,20 @@ async function main(): Promise<void> {
     { ...adapters, settings, databasePool, logger, geoProvider },
     createDevelopmentRoutes(adapters),
   );
-  await seedDemoData(server.context);
+  const userIds = await seedDemoData(server.context);
+  const stopSimulatedWalkers = startSimulatedWalkers({
+    baseUrl: LOOPBACK_API_URL,
+    walkId: getDemoWalkId('live'),
+    tokens: await Promise.all(
+      SIMULATED_WALKERS.map((accountKey) => insertSession(databasePool, userIds[accountKey], new Date())),
+    ),
+  });
 
   console.log(`\n  Preview  http://localhost:${PREVIEW_PORT}\n  API      ${publicUrl}\n`);
   console.log('  Sign in as maya@example.com, or with any address. The code appears here and in the preview.\n');
   await runBundlers(publicUrl);
 
+  stopSimulatedWalkers();
   await server.stop();
   await databasePool.end();
 }

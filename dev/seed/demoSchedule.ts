@@ -9,10 +9,10 @@ import type { DemoStart } from './demoWalks.ts';
 export const DEMO_TIME_ZONE = 'Europe/Stockholm';
 
 const DURATION_MINUTES = 120;
-const LIVE_DURATION_MINUTES = 240;
+const LIVE_DURATION_MINUTES = 180;
 
 function getStartAt(start: DemoStart, now: Date): Date {
-  if (start === 'live') return roundToNearestMinutes(addMinutes(now, -30), { nearestTo: 15 });
+  if (start === 'live') return roundToNearestMinutes(addMinutes(now, -60), { nearestTo: 15 });
 
   const localDate = getLocalTime(addDays(now, start.dayOffset), DEMO_TIME_ZONE).slice(0, 10);
   const getLocalHour = (hour: number): Date =>

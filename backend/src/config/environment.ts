@@ -43,6 +43,11 @@ const environmentSchema = z.object({
   PLAY_STORE_URL: httpUrlSchema.optional(),
 });
 
+/** Reduces `Name <address>` to the address. */
+function removeDisplayName(mailbox: string): string {
+  return /<(.+)>/.exec(mailbox)?.[1] ?? mailbox;
+}
+
 /** Values are trimmed, and an empty variable counts as unset. */
 export function parseEnvironment(variables: NodeJS.ProcessEnv): ProductionConfig {
   const entries = Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined]);
@@ -66,7 +71,7 @@ export function parseEnvironment(variables: NodeJS.ProcessEnv): ProductionConfig
       authSecret: environment.AUTH_SECRET,
       mediaDirectory: environment.MEDIA_DIRECTORY,
       trustProxyHops: environment.TRUST_PROXY_HOPS,
-      moderationEmail: environment.MODERATION_EMAIL ?? environment.MAIL_FROM,
+      moderationEmail: removeDisplayName(environment.MODERATION_EMAIL ?? environment.MAIL_FROM),
       appStoreUrl: environment.APP_STORE_URL,
       playStoreUrl: environment.PLAY_STORE_URL,
       // Scrolling through a large album requests one thumbnail per photo.
