@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, type ApiErrorBody } from './api.ts';
+import { idSchema, type ApiErrorBody, type Page } from './api.ts';
 import { createTextSchema } from './text.ts';
 import type { UserSummary } from './user.ts';
 
@@ -19,6 +19,11 @@ export interface Message {
   /** Null unless `status` is `visible`. */
   body: string | null;
   sentAt: string;
+}
+
+export interface MessagePage extends Page<Message> {
+  /** The viewer's read position; 0 before they have read anything. */
+  readSequenceNumber: number;
 }
 
 export const messageInputSchema = z.object(

@@ -10,6 +10,7 @@ import {
   upsertPushDevice,
   type PushDevice,
 } from '../models/pushDevice.model.ts';
+import { getShareUrl } from '../walks/shareUrl.ts';
 import type { Mailer } from './mailer.ts';
 import { postToPushGateway } from './pushGateway.ts';
 import type { PushPayload } from './pushPayload.ts';
@@ -44,7 +45,8 @@ export function createPushSender({ config, databasePool, mailer, logger }: PushS
 
   async function sendEmail(userId: string, payload: PushPayload): Promise<void> {
     const address = await findFallbackEmailAddress(databasePool, userId);
-    if (address) await mailer.send(renderNotificationEmail(address, payload, config.settings.publicUrl));
+    const walkUrl = getShareUrl(config.settings, payload.walkId);
+    if (address) await mailer.send(renderNotificationEmail(address, payload, walkUrl));
   }
 
   return {

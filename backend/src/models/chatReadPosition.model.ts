@@ -16,6 +16,14 @@ export function getUnreadMessageCountSql(walkIdSql: string, viewerIdSql: string)
   )`;
 }
 
+export async function selectReadPosition(database: Database, walkId: string, userId: string): Promise<number> {
+  const { rows } = await database.query<{ sequenceNumber: number }>(
+    'SELECT sequence_number AS "sequenceNumber" FROM chat_read_positions WHERE walk_id = $1 AND user_id = $2',
+    [walkId, userId],
+  );
+  return rows.at(0)?.sequenceNumber ?? 0;
+}
+
 /** The position never moves backwards or beyond the walk's newest message. */
 export async function upsertReadPosition(
   database: Database,

@@ -1,7 +1,7 @@
-import { tzOffset } from '@date-fns/tz';
 import type { ChangedWalkField, Coordinate, NotificationKind, UserNotification } from '@sidelight/contracts';
 import type { Database } from '../database/pool.ts';
 import { getPublicImageUrl } from '../media/mediaUrl.ts';
+import { getUtcOffsetMinutes } from '../walks/timeZone.ts';
 import { toUserSummary, USER_SUMMARY_JSON, type UserSummaryRow } from './userSummary.model.ts';
 
 const MAX_EXCERPT_LENGTH = 200;
@@ -75,7 +75,7 @@ function toUserNotification(row: NotificationRow): UserNotification {
       routeOutline: row.routeOutline,
       timeZone: row.timeZone,
       startAt: row.startAt.toISOString(),
-      startUtcOffsetMinutes: tzOffset(row.timeZone, row.startAt),
+      startUtcOffsetMinutes: getUtcOffsetMinutes(row.startAt, row.timeZone),
       meetingPointLabel: row.meetingPointLabel,
       cancellationNote: row.cancellationNote,
     },

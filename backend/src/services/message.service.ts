@@ -1,10 +1,16 @@
-import { MESSAGE_PAGE_SIZE, type Message, type MessageInput, type MessageQuery, type Page } from '@sidelight/contracts';
+import {
+  MESSAGE_PAGE_SIZE,
+  type Message,
+  type MessageInput,
+  type MessagePage,
+  type MessageQuery,
+} from '@sidelight/contracts';
 import type { PoolClient } from 'pg';
 import type { ServiceContext } from '../context.ts';
 import { runInTransaction } from '../database/pool.ts';
 import { ApiError } from '../errors.ts';
 import { selectBlockerIds } from '../models/block.model.ts';
-import { upsertReadPosition } from '../models/chatReadPosition.model.ts';
+import { selectReadPosition, upsertReadPosition } from '../models/chatReadPosition.model.ts';
 import { selectParticipantIds } from '../models/membership.model.ts';
 import {
   clearMessageBody,
@@ -50,7 +56,7 @@ export async function listMessages(
   walkId: string,
   userId: string,
   query: MessageQuery,
-): Promise<Page<Message>> {
+): Promise<MessagePage> {
   const walk = await getVisibleWalk(context.databasePool, walkId, userId);
   assertIsMember(walk);
 
@@ -58,7 +64,8 @@ export async function listMessages(
   const messages = await selectMessages(context.databasePool, walk, userId, { ...query, limit: pageSize + 1 });
   const items = messages.slice(0, pageSize);
   // The cursor is not opaque, so that a client can continue from any message that it has.
-  return { items, nextCursor: messages.length > pageSize ? String(items[pageSize - 1].sequenceNumber) : null };
+  const nextCursor = messages.length > pageSize ? String(items[pageSize - 1].sequenceNumber) : null;
+  return { items, nextCursor, readSequenceNumber: await selectReadPosition(context.databasePool, walkId, userId) };
 }
 
 export async function markMessagesRead(

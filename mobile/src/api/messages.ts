@@ -1,4 +1,4 @@
-import { MESSAGE_PAGE_SIZE, type Message, type MessageQuery, type Page } from '@sidelight/contracts';
+import { MESSAGE_PAGE_SIZE, type Message, type MessagePage, type MessageQuery } from '@sidelight/contracts';
 import {
   useMutation,
   useQuery,
@@ -14,17 +14,18 @@ export interface MessageHistory {
   /** Newest first. */
   messages: Message[];
   hasOlderMessages: boolean;
+  readSequenceNumber: number;
 }
 
 function getHistoryKey(walkId: string): QueryKey {
   return ['messages', walkId];
 }
 
-function getCachedMessages(walkId: string): Message[] {
+export function getCachedMessages(walkId: string): Message[] {
   return queryClient.getQueryData<MessageHistory>(getHistoryKey(walkId))?.messages ?? [];
 }
 
-function fetchMessagePage(walkId: string, query: MessageQuery): Promise<Page<Message>> {
+function fetchMessagePage(walkId: string, query: MessageQuery): Promise<MessagePage> {
   return api.get(`/walks/${walkId}/messages`, query);
 }
 
@@ -53,6 +54,7 @@ async function fetchMessageHistory(walkId: string): Promise<MessageHistory> {
   return {
     messages: mergeMessages(page.items, concurrentMessages),
     hasOlderMessages: page.nextCursor !== null || (afterSequenceNumber ?? 0) > 0,
+    readSequenceNumber: page.readSequenceNumber,
   };
 }
 
@@ -63,7 +65,11 @@ async function loadOlderMessages(walkId: string): Promise<void> {
   queryClient.setQueryData<MessageHistory>(getHistoryKey(walkId), (history) => {
     // If a refetch moved the end of the history meanwhile, appending this page could leave a gap.
     if (!history || history.messages.at(-1)?.sequenceNumber !== cursor) return undefined;
-    return { messages: mergeMessages(history.messages, page.items), hasOlderMessages: page.nextCursor !== null };
+    return {
+      ...history,
+      messages: mergeMessages(history.messages, page.items),
+      hasOlderMessages: page.nextCursor !== null,
+    };
   });
 }
 
@@ -86,7 +92,15 @@ export function addCachedMessage(message: Message): void {
   queryClient.setQueryData<MessageHistory>(getHistoryKey(message.walkId), (history) => ({
     messages: mergeMessages(history?.messages ?? [], [message]),
     hasOlderMessages: history?.hasOlderMessages ?? message.sequenceNumber > 1,
+    readSequenceNumber: history?.readSequenceNumber ?? 0,
   }));
+}
+
+export function setCachedReadPosition(walkId: string, readSequenceNumber: number): void {
+  queryClient.setQueryData<MessageHistory>(
+    getHistoryKey(walkId),
+    (history) => history && { ...history, readSequenceNumber },
+  );
 }
 
 export function markCachedMessageRemoved(walkId: string, messageId: string): void {
@@ -96,5 +110,5 @@ export function markCachedMessageRemoved(walkId: string, messageId: string): voi
   );
   queryClient.setQueryData<MessageHistory>(queryKey, (history) => history && { ...history, messages });
   // A response in flight may still contain the body.
-  if (queryClient.isFetching({ queryKey }) > 0) void queryClient.invalidateQueries({ queryKey });
+  void queryClient.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
 }

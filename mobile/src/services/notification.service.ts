@@ -7,7 +7,8 @@ import {
   unregisterPushToken,
 } from '../api/notifications.ts';
 import { getDevice } from '../device/device.ts';
-import { navigationRef, openScreen } from '../navigation/externalNavigation.ts';
+import { openScreen } from '../navigation/externalNavigation.ts';
+import { isChatOpen } from '../navigation/isChatOpen.ts';
 import { showToast } from '../stores/toastStore.ts';
 import { getNotificationText, NOTIFICATION_APPEARANCES } from '../utils/notificationFormat.ts';
 import type { FeatureService } from './featureService.ts';
@@ -90,9 +91,7 @@ function claimPresentation(notification: NotificationReference): boolean {
 }
 
 function isShownInOpenChat({ kind, walkId }: NotificationReference): boolean {
-  if (kind !== 'host_message' || !focusManager.isFocused() || !navigationRef.isReady()) return false;
-  const route = navigationRef.getCurrentRoute();
-  return route?.name === 'Chat' && route.params.walkId === walkId;
+  return kind === 'host_message' && isChatOpen(walkId);
 }
 
 /** For background calls whose failure the user cannot act on; the next connection or tap repeats them. */
