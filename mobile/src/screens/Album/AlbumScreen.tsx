@@ -1,11 +1,136 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/Screen.tsx';
-import { ScreenHeader } from '../../components/ScreenHeader.tsx';
+import { getWalkPhase, MAX_PHOTOS_PER_USER, type Photo, type PublishedWalk } from '@sidelight/contracts';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAlbumSummary, usePhotoList } from '../../api/album.ts';
+import { getPagedItems } from '../../api/pagedQuery.ts';
+import { OfflineBanner } from '../../components/OfflineBanner.tsx';
+import { loadNextPage, NextPageStatus } from '../../components/PagedList.tsx';
+import { getUsableData, QueryFallback } from '../../components/QueryContent.tsx';
+import { colors, spacing } from '../../config/theme.ts';
+import { useBottomPadding } from '../../hooks/useBottomPadding.ts';
+import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
+import { useRefreshControl } from '../../hooks/useRefreshControl.tsx';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { useUploadStore, type PhotoUpload } from '../../stores/uploadStore.ts';
+import { AlbumAccessGuard } from './AlbumAccessGuard.tsx';
+import { AlbumFooter } from './AlbumFooter.tsx';
+import { AlbumRecap } from './AlbumRecap.tsx';
+import { AlbumSkeleton, GridSkeleton } from './AlbumSkeleton.tsx';
+import { AlbumTopBar } from './AlbumTopBar.tsx';
+import { EmptyAlbum } from './EmptyAlbum.tsx';
+import { COLUMN_COUNT, TILE_GAP, TOP_BAR_HEIGHT, useCoverHeight, useTileSize } from './gridLayout.ts';
+import { PhotographerFilter } from './PhotographerFilter.tsx';
+import { PhotoTile } from './PhotoTile.tsx';
+import { UploadTile } from './UploadTile.tsx';
+import { useAlbumUploads } from './useAlbumUploads.ts';
 
-export function AlbumScreen(): ReactElement {
+export function AlbumScreen({ route }: ScreenProps<'Album'>): ReactElement {
   return (
-    <Screen>
-      <ScreenHeader title="Album" />
-    </Screen>
+    <AlbumAccessGuard walkId={route.params.walkId} skeleton={<AlbumSkeleton />}>
+      {(walk) => <AlbumContent walk={walk} />}
+    </AlbumAccessGuard>
   );
 }
+
+function AlbumContent({ walk }: { walk: PublishedWalk }): ReactElement {
+  const now = useCurrentTime();
+  const phase = getWalkPhase(walk, now);
+  const summaryQuery = useAlbumSummary(walk.id);
+  const {
+    photoCount = walk.photoCount,
+    remainingPhotoCount = MAX_PHOTOS_PER_USER,
+    photographers = [],
+  } = summaryQuery.data ?? {};
+
+  const [selectedId, setSelectedId] = useState<string>();
+  // The filter ends when its photographer's last photo is deleted.
+  const photographerId = photographers.find(({ user }) => user.id === selectedId)?.user.id;
+  const listQuery = usePhotoList(walk.id, photographerId);
+  const listData = getUsableData(listQuery);
+  const photos = useMemo(() => getPagedItems(listData), [listData]);
+  const uploads = useAlbumUploads(walk.id, photos);
+  const tiles = useMemo(() => [...uploads, ...photos], [uploads, photos]);
+  const hasTiles = tiles.length > 0;
+
+  const listRef = useRef<FlatList<PhotoUpload | Photo>>(null);
+  const refreshControl = useRefreshControl((options) =>
+    Promise.all([summaryQuery.refetch(options), listQuery.refetch(options)]),
+  );
+  const tileSize = useTileSize();
+  const coverScrollDistance = useCoverHeight() - useSafeAreaInsets().top - TOP_BAR_HEIGHT;
+  const [isPastCover, setIsPastCover] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = useBottomPadding();
+
+  // Newly picked photos appear at the top of the unfiltered grid, so the grid moves there.
+  useEffect(
+    () =>
+      useUploadStore.subscribe((state, previousState) => {
+        if (state.uploads.length <= previousState.uploads.length) return;
+        setSelectedId(undefined);
+        listRef.current?.scrollToOffset({ offset: 0 });
+      }),
+    [],
+  );
+
+  return (
+    <View style={styles.screen}>
+      <AlbumTopBar title={isPastCover ? walk.title : 'Album'} isOpaque={isPastCover} />
+      <FlatList
+        ref={listRef}
+        data={tiles}
+        numColumns={COLUMN_COUNT}
+        keyExtractor={(tile) => ('id' in tile ? tile.id : tile.clientId)}
+        renderItem={({ item }) =>
+          'id' in item ? (
+            <PhotoTile photo={item} size={tileSize} photographerId={photographerId} />
+          ) : (
+            <UploadTile upload={item} size={tileSize} />
+          )
+        }
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <AlbumRecap walk={walk} phase={phase} photoCount={photoCount} now={now} />
+            <OfflineBanner style={styles.offlineBanner} />
+            {photographers.length > 0 && (
+              <PhotographerFilter photographers={photographers} selectedId={photographerId} onSelect={setSelectedId} />
+            )}
+          </View>
+        }
+        ListEmptyComponent={listData ? <EmptyAlbum walk={walk} phase={phase} /> : null}
+        ListFooterComponent={
+          listData ? (
+            <NextPageStatus query={listQuery} />
+          ) : (
+            <QueryFallback query={listQuery} skeleton={<GridSkeleton />} />
+          )
+        }
+        refreshControl={refreshControl}
+        onEndReached={() => loadNextPage(listQuery)}
+        onEndReachedThreshold={1.5}
+        onScroll={({ nativeEvent }) => setIsPastCover(nativeEvent.contentOffset.y > coverScrollDistance)}
+        scrollEventThrottle={32}
+        initialNumToRender={6}
+        windowSize={7}
+        columnWrapperStyle={styles.row}
+        contentContainerStyle={[styles.content, { paddingBottom: hasTiles ? footerHeight : bottomPadding }]}
+      />
+      {hasTiles && (
+        <AlbumFooter
+          walk={walk}
+          remainingCount={remainingPhotoCount - uploads.length}
+          onHeightChange={setFooterHeight}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1 },
+  header: { gap: spacing.md, paddingBottom: 10 },
+  offlineBanner: { marginBottom: 0 },
+  row: { gap: TILE_GAP, paddingHorizontal: spacing.gutter, paddingBottom: TILE_GAP },
+});

@@ -1,0 +1,84 @@
+import type { PublishedWalk, WalkPhase } from '@sidelight/contracts';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText.tsx';
+import { CoverScrim } from '../../components/walk/CoverScrim.tsx';
+import { WalkCover } from '../../components/walk/WalkCover.tsx';
+import { spacing, type ColorName } from '../../config/theme.ts';
+import { formatKilometers } from '../../utils/numberFormat.ts';
+import { formatRecapDate } from './albumFormat.ts';
+import { useCoverHeight } from './gridLayout.ts';
+
+/** The cover continues this far behind the text. */
+const COVER_OVERLAP = 68;
+const MAX_DISPLAY_TITLE_LENGTH = 32;
+
+const PHASE_LABELS: Record<WalkPhase, { text: string; color: ColorName }> = {
+  draft: { text: 'Draft', color: 'bodyText' },
+  upcoming: { text: 'Coming up', color: 'bodyText' },
+  live: { text: 'Live', color: 'highlight' },
+  ended: { text: 'Recap', color: 'bodyText' },
+  cancelled: { text: 'Cancelled', color: 'bodyText' },
+};
+
+interface AlbumRecapProps {
+  walk: PublishedWalk;
+  phase: WalkPhase;
+  photoCount: number;
+  now: Date;
+}
+
+export function AlbumRecap({ walk, phase, photoCount, now }: AlbumRecapProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const coverHeight = useCoverHeight();
+  const { text, color } = PHASE_LABELS[phase];
+
+  return (
+    <View style={[styles.recap, { paddingTop: coverHeight }]}>
+      <WalkCover
+        walk={walk}
+        size="full"
+        outlineInsets={{
+          top: top + spacing.lg,
+          right: spacing.gutter,
+          bottom: COVER_OVERLAP + spacing.sm,
+          left: '44%',
+        }}
+        style={[styles.cover, { height: coverHeight + COVER_OVERLAP }]}
+      >
+        <CoverScrim color="background" height={COVER_OVERLAP * 2.2} />
+      </WalkCover>
+      <AppText variant="overline" color={color}>
+        {`${text} · ${formatRecapDate(walk, now)}`}
+      </AppText>
+      <AppText role="heading" variant={walk.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}>
+        {walk.title}
+      </AppText>
+      <View style={styles.figures}>
+        <RecapFigure value={formatKilometers(walk.routeDistanceM)} unit="km" />
+        <RecapFigure value={String(walk.confirmedCount)} unit={walk.confirmedCount === 1 ? 'walker' : 'walkers'} />
+        <RecapFigure value={photoCount.toLocaleString('en-GB')} unit={photoCount === 1 ? 'photo' : 'photos'} />
+      </View>
+    </View>
+  );
+}
+
+function RecapFigure({ value, unit }: { value: string; unit: string }): ReactElement {
+  return (
+    <AppText variant="heading" weight="extrabold" style={styles.figure}>
+      {value}{' '}
+      <AppText variant="label" weight="medium" color="secondaryText" style={styles.unit}>
+        {unit}
+      </AppText>
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  recap: { gap: 2, paddingHorizontal: spacing.gutter },
+  cover: { position: 'absolute', top: 0, right: 0, left: 0 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.gutter, marginTop: 6 },
+  figure: { fontSize: 20 },
+  unit: { letterSpacing: 0 },
+});

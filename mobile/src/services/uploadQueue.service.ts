@@ -1,0 +1,71 @@
+import { formatCount, type Photo } from '@sidelight/contracts';
+import { cachePhoto, invalidateAlbumSummary } from '../api/albumCache.ts';
+import { uploadImage } from '../api/imageUpload.ts';
+import { getErrorMessage } from '../api/requestError.ts';
+import { openScreen } from '../navigation/externalNavigation.ts';
+import { showToast } from '../stores/toastStore.ts';
+import {
+  hasUploadFailed,
+  removeUpload,
+  setUploadError,
+  useUploadProgressStore,
+  useUploadStore,
+  type PhotoUpload,
+} from '../stores/uploadStore.ts';
+import { playErrorHaptic } from '../utils/haptics.ts';
+
+/** Sends the store's uploads one at a time, whichever screen is open. Returns a function that aborts and stops. */
+export function startUploadQueue(): () => void {
+  const abortController = new AbortController();
+  let isSending = false;
+
+  async function sendNextUpload(): Promise<void> {
+    const upload = useUploadStore.getState().uploads.find((item) => !hasUploadFailed(item));
+    if (!upload || isSending || abortController.signal.aborted) return;
+
+    isSending = true;
+    await sendUpload(upload, abortController.signal);
+    isSending = false;
+    await sendNextUpload();
+  }
+
+  const unsubscribe = useUploadStore.subscribe(() => void sendNextUpload());
+  return () => {
+    unsubscribe();
+    abortController.abort();
+  };
+}
+
+async function sendUpload(upload: PhotoUpload, signal: AbortSignal): Promise<void> {
+  const { clientId, walkId, photo } = upload;
+  useUploadProgressStore.setState({ clientId, progress: 0 });
+  try {
+    const storedPhoto = await uploadImage<Photo>(`/walks/${walkId}/photos`, photo, {
+      fields: { clientId, exposure: JSON.stringify(photo.exposure) },
+      onProgress: (progress) => useUploadProgressStore.setState({ progress }),
+      signal,
+    });
+    await cachePhoto(storedPhoto);
+    removeUpload(upload);
+    void invalidateAlbumSummary(walkId);
+  } catch (error) {
+    if (!signal.aborted) reportFailure(upload, getErrorMessage(error));
+  }
+}
+
+function reportFailure(upload: PhotoUpload, message: string): void {
+  const { walkId } = upload;
+  setUploadError(upload, message);
+  const failedUploads = useUploadStore
+    .getState()
+    .uploads.filter((item) => item.walkId === walkId && hasUploadFailed(item));
+
+  playErrorHaptic();
+  showToast({
+    icon: 'alert-circle',
+    iconColor: 'danger',
+    title: `${formatCount(failedUploads.length, 'photo')} didn’t upload`,
+    message,
+    onPress: () => openScreen('Album', { walkId }),
+  });
+}
