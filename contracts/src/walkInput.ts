@@ -86,5 +86,3 @@ export const walkCancellationSchema = z
 
 export const lightQuerySchema = pointQuerySchema.extend({ startAt: walkTimeSchema, endAt: walkTimeSchema });
 export type LightQuery = z.infer<typeof lightQuerySchema>;
-
-export * from './walkRules.ts';

@@ -36,6 +36,8 @@ interface NewDraft {
   clientId?: string;
   sourceWalkId?: string | null;
   title: string;
+  coverFileId?: string | null;
+  coverThumbhash?: string | null;
   createdAt: Date;
 }
 
@@ -66,13 +68,14 @@ export async function selectWalkRoute(database: Database, walkId: string): Promi
 
 /** Also inserts the host's participation. Returns the id of the existing walk when `clientId` was used before. */
 export async function upsertDraft(client: PoolClient, draft: NewDraft): Promise<string> {
-  const { hostId, clientId, sourceWalkId, title, createdAt } = draft;
+  const { hostId, clientId, sourceWalkId, title, coverFileId, coverThumbhash, createdAt } = draft;
   const { rows } = await client.query<{ id: string }>(
-    `INSERT INTO walks (host_id, client_id, source_walk_id, title, capacity, time_zone, created_at, updated_at)
-     VALUES ($1, $2, $3, $4, $5, 'UTC', $6, $6)
+    `INSERT INTO walks (host_id, client_id, source_walk_id, title, cover_file_id, cover_thumbhash,
+       capacity, time_zone, created_at, updated_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, 'UTC', $8, $8)
      ON CONFLICT (host_id, client_id) WHERE client_id IS NOT NULL DO UPDATE SET client_id = excluded.client_id
      RETURNING id`,
-    [hostId, clientId, sourceWalkId, title, DEFAULT_CAPACITY, createdAt],
+    [hostId, clientId, sourceWalkId, title, coverFileId, coverThumbhash, DEFAULT_CAPACITY, createdAt],
   );
   await client.query(
     `INSERT INTO participations (walk_id, user_id, state, requested_at, decided_at)

@@ -3,6 +3,7 @@ import type { Database } from '../database/pool.ts';
 import { getPublicImageUrl } from '../media/mediaUrl.ts';
 import { getWalkLightKind } from '../walks/light.ts';
 import { getUtcOffsetMinutes } from '../walks/timeZone.ts';
+import { getUnreadMessageCountSql } from './chatReadPosition.model.ts';
 import { WAITLIST_POSITION_SQL } from './participation.model.ts';
 import { toUserSummary, USER_SUMMARY_JSON, type UserSummaryRow } from './userSummary.model.ts';
 import { WALK_COLUMNS, type WalkRecord } from './walk.model.ts';
@@ -35,11 +36,8 @@ const WALK_SUMMARIES_SQL = `
       WHERE photos.walk_id = walks.id
         AND photos.user_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = $1)
     ) ELSE 0 END AS "photoCount",
-    CASE WHEN participations.state = 'confirmed' THEN (
-      SELECT count(*)::int FROM messages
-      WHERE messages.walk_id = walks.id AND messages.user_id <> $1 AND messages.sequence_number > coalesce(
-        (SELECT sequence_number FROM chat_read_positions WHERE walk_id = walks.id AND user_id = $1), 0)
-    ) ELSE 0 END AS "unreadMessageCount",
+    CASE WHEN participations.state = 'confirmed' THEN ${getUnreadMessageCountSql('walks.id', '$1')}
+      ELSE 0 END AS "unreadMessageCount",
     CASE WHEN participations.id IS NOT NULL THEN json_build_object(
       'id', participations.id, 'state', participations.state, 'checkedIn', participations.checked_in_at IS NOT NULL,
       'waitlistPosition', ${WAITLIST_POSITION_SQL}

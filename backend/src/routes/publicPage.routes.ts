@@ -1,6 +1,23 @@
+import { idSchema } from '@sidelight/contracts';
 import { Router } from 'express';
 import type { ServiceContext } from '../context.ts';
+import { renderAccountDeletionPage } from '../pages/accountDeletion.page.ts';
+import { renderWalkNotFoundPage, renderWalkPage } from '../pages/walk.page.ts';
+import { findPublicWalk } from '../services/publicWalk.service.ts';
 
-export function createPublicPageRoutes(_context: ServiceContext): Router {
-  return Router();
+export function createPublicPageRoutes(context: ServiceContext): Router {
+  const router = Router();
+
+  router.get('/w{/:walkId}', async (request, response) => {
+    const walkId = idSchema.safeParse(request.params.walkId).data;
+    const walk = walkId ? await findPublicWalk(context, walkId) : null;
+    if (walk) response.send(renderWalkPage(walk, context.settings));
+    else response.status(404).send(renderWalkNotFoundPage(context.settings));
+  });
+
+  router.get('/delete-account', (_request, response) => {
+    response.send(renderAccountDeletionPage(context.settings.moderationEmail));
+  });
+
+  return router;
 }

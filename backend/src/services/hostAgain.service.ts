@@ -1,11 +1,9 @@
 import type { Walk } from '@sidelight/contracts';
 import type { PoolClient } from 'pg';
 import type { ServiceContext } from '../context.ts';
-import { runInTransaction } from '../database/pool.ts';
-import { updateWalkCover } from '../models/mediaFile.model.ts';
 import { selectWalkRoute, updateWalkFields, upsertDraft, type WalkRecord } from '../models/walk.model.ts';
 import { getNextWeeklyOccurrence } from '../walks/timeZone.ts';
-import { storeImage, type StoredImage } from './media.service.ts';
+import { copyCoverImage } from './media.service.ts';
 import { grantRealtimeAccess, publishWalkChange } from './realtimeAccess.service.ts';
 import { lockHostedWalk } from './walk.service.ts';
 import { assertIsHost, getVisibleWalk } from './walkAccess.service.ts';
@@ -16,37 +14,24 @@ export async function hostWalkAgain(context: ServiceContext, walkId: string, use
   const walk = await getVisibleWalk(context.databasePool, walkId, userId);
   assertIsHost(walk, userId);
 
-  const insertCopy = async (client: PoolClient, cover: StoredImage | null = null): Promise<string> =>
-    insertWalkCopy(client, await lockHostedWalk(client, walkId, userId), cover, context.clock.getCurrentTime());
-  const coverPath =
-    walk.coverFileId && context.mediaStorage.getImagePath({ fileId: walk.coverFileId, visibility: 'public' }, 'full');
-  const draftId = coverPath
-    ? await storeImage(context, coverPath, 'public', insertCopy)
-    : await runInTransaction(context.databasePool, insertCopy);
+  const draftId = await copyCoverImage(context, walk.coverFileId, async (client, coverFileId) => {
+    const source = await lockHostedWalk(client, walkId, userId);
+    const cover = { coverFileId, coverThumbhash: walk.coverThumbhash };
+    return insertWalkCopy(client, { ...source, ...cover }, context.clock.getCurrentTime());
+  });
 
   grantRealtimeAccess(context, draftId, userId);
   await publishWalkChange(context, draftId);
   return getWalk(context, draftId, userId);
 }
 
-async function insertWalkCopy(
-  client: PoolClient,
-  source: WalkRecord,
-  cover: StoredImage | null,
-  now: Date,
-): Promise<string> {
+async function insertWalkCopy(client: PoolClient, source: WalkRecord, now: Date): Promise<string> {
   // A draft has no group to invite, so its copy refers to the draft's own source.
   const sourceWalkId = source.status === 'draft' ? source.sourceWalkId : source.id;
   const route = await selectWalkRoute(client, source.id);
 
-  const draftId = await upsertDraft(client, {
-    hostId: source.hostId,
-    sourceWalkId,
-    title: source.title,
-    createdAt: now,
-  });
+  const draftId = await upsertDraft(client, { ...source, sourceWalkId, createdAt: now });
   await updateWalkFields(client, draftId, { ...source, ...getNextTimeWindow(source, now), route }, now);
-  await updateWalkCover(client, draftId, cover, now);
   return draftId;
 }
 

@@ -21,8 +21,10 @@ interface WalkSaveRequest {
   isPublishing: boolean;
 }
 
+export const HOSTED_WALKS_QUERY = { queryKey: [...WALK_LISTS_KEY, 'hosted'], url: '/me/hosted-walks' };
+
 export function useHostedWalks(): PagedQuery<Page<WalkSummary>> {
-  return usePagedQuery({ queryKey: [...WALK_LISTS_KEY, 'hosted'], url: '/me/hosted-walks' });
+  return usePagedQuery(HOSTED_WALKS_QUERY);
 }
 
 export function useLightPreview(query: LightQuery | null): UseQueryResult<LightPreview> {

@@ -20,6 +20,8 @@ export interface WalkForm {
 }
 
 interface WalkEditorState extends WalkForm {
+  /** The editor whose form this is. A notification can lead to a second editor above the first. */
+  editorId: string | null;
   setMeetingPoint: (meetingPoint: MeetingPoint) => void;
   setRoute: (route: Route | null) => void;
 }
@@ -34,9 +36,10 @@ export const EMPTY_WALK_FORM: WalkForm = {
   route: null,
 };
 
-/** Shared by the walk editor and the meeting point picker and route editor that open above it. */
+/** Passes the walk editor's form to the meeting point picker and the route editor, and their results back. */
 export const useWalkEditorStore = create<WalkEditorState>((set) => ({
   ...EMPTY_WALK_FORM,
+  editorId: null,
   setMeetingPoint: (meetingPoint) => set({ meetingPoint }),
   setRoute: (route) => set({ route }),
 }));

@@ -12,10 +12,9 @@ interface CancelWalkSheetProps {
   walk: WalkSummary;
   /** Called when the sheet is dismissed, and after the cancellation. */
   onClose: () => void;
-  onCancelled?: () => void;
 }
 
-export function CancelWalkSheet({ walk, onClose, onCancelled }: CancelWalkSheetProps): ReactElement {
+export function CancelWalkSheet({ walk, onClose }: CancelWalkSheetProps): ReactElement {
   const [note, setNote] = useState('');
   const cancellation = useCancelWalk(walk.id);
   const { data: input, error: validationError } = walkCancellationSchema.safeParse({ note });
@@ -25,7 +24,6 @@ export function CancelWalkSheet({ walk, onClose, onCancelled }: CancelWalkSheetP
   function handleSuccess(): void {
     showSuccessToast('Walk cancelled');
     onClose();
-    onCancelled?.();
   }
 
   function submitCancellation(): void {
