@@ -1,5 +1,21 @@
 -- Up Migration
 
+-- Reduces texts to lower-case words without accents or punctuation, each preceded by a space. The ICU collation makes
+-- letter case and character classes independent of the database's locale.
+CREATE FUNCTION to_search_text(VARIADIC texts text[]) RETURNS text LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
+DECLARE
+  result text COLLATE "und-x-icu" := normalize(array_to_string(texts, ' '), NFKD);
+BEGIN
+  result := regexp_replace(lower(result), '[\u0300-\u036f''‘’ʻʼ`]', '', 'g');
+  result := translate(result, 'ðđħıłø', 'ddhilo');
+  result := replace(replace(replace(replace(result, 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), 'þ', 'th');
+  RETURN ' ' || trim(regexp_replace(result, '[^[:alnum:]]+', ' ', 'g'));
+END $$;
+
+CREATE FUNCTION get_medium_tags(medium text) RETURNS text[] LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN CASE medium WHEN 'film' THEN ARRAY['Film'] WHEN 'digital' THEN ARRAY['Digital']
+    WHEN 'both' THEN ARRAY['Film', 'Digital'] END;
+
 -- A deleted account keeps its row, without personal data, so that its messages and ended walks keep an author.
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -11,6 +27,10 @@ CREATE TABLE users (
   camera_brands text[] NOT NULL DEFAULT '{}' CHECK (cardinality(camera_brands) <= 5),
   subjects text[] NOT NULL DEFAULT '{}' CHECK (cardinality(subjects) <= 8),
   favorite_stocks text[] NOT NULL DEFAULT '{}' CHECK (cardinality(favorite_stocks) <= 5),
+  search_name text COLLATE "C" GENERATED ALWAYS AS (to_search_text(display_name)) STORED,
+  search_flair text COLLATE "C" GENERATED ALWAYS AS (
+    to_search_text(VARIADIC get_medium_tags(medium) || camera_brands || subjects || favorite_stocks)
+  ) STORED,
   is_email_notification_enabled boolean NOT NULL DEFAULT true,
   created_at timestamptz NOT NULL,
   suspended_at timestamptz,

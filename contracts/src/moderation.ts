@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from './api.ts';
+import { idSchema, type Page } from './api.ts';
 import { createTextSchema } from './text.ts';
 import type { UserSummary } from './user.ts';
 
@@ -32,4 +32,8 @@ export type ReportInput = z.infer<typeof reportInputSchema>;
 export interface BlockedUser {
   user: UserSummary;
   blockedAt: string;
+}
+
+export interface BlockedUserPage extends Page<BlockedUser> {
+  totalCount: number;
 }

@@ -1,8 +1,10 @@
+import type { UserSummary } from '@sidelight/contracts';
 import type { Database } from '../database/pool.ts';
+import { toUserSummary, USER_SUMMARY_JSON, type UserSummaryRow } from './userSummary.model.ts';
 
 /** SQL query of the walks on which user `$1` was confirmed and which had ended at time `$2`. */
 export const ENDED_WALKS_SQL = `
-  SELECT walks.id, walks.host_id, walks.title, walks.start_at, walks.end_at, walks.route_distance_m
+  SELECT walks.id, walks.host_id, walks.title, walks.start_at, walks.route_distance_m, walks.cover_file_id
   FROM participations JOIN walks ON walks.id = participations.walk_id
   WHERE participations.user_id = $1 AND participations.state = 'confirmed'
     AND walks.status = 'published' AND walks.end_at <= $2`;
@@ -33,4 +35,71 @@ export async function selectSharedWalkCounts(
     [userId, now, otherUserIds],
   );
   return new Map(rows.map((row) => [row.id, row.sharedWalkCount]));
+}
+
+export interface SharedWalk {
+  id: string;
+  startAt: Date;
+  distanceM: number;
+  hasCover: boolean;
+}
+
+/** Newest first. The caller checks that `otherUserId` is a connection. */
+export async function selectSharedWalks(
+  database: Database,
+  userId: string,
+  otherUserId: string,
+  now: Date,
+): Promise<SharedWalk[]> {
+  const { rows } = await database.query<SharedWalk>(
+    `SELECT id, start_at AS "startAt", route_distance_m AS "distanceM", cover_file_id IS NOT NULL AS "hasCover"
+     FROM (${SHARED_WALKS_SQL}) AS shared_walks WHERE user_id = $3
+     ORDER BY start_at DESC, id DESC`,
+    [userId, now, otherUserId],
+  );
+  return rows;
+}
+
+/** The connections whose earliest shared walk is `walkId`, by name. */
+export async function selectNewConnections(
+  database: Database,
+  userId: string,
+  walkId: string,
+  now: Date,
+): Promise<UserSummary[]> {
+  const { rows } = await database.query<{ user: UserSummaryRow }>(
+    `WITH first_walks AS (
+       SELECT DISTINCT ON (user_id) user_id, id FROM (${SHARED_WALKS_SQL}) AS shared_walks
+       WHERE user_id IN (SELECT user_id FROM participations WHERE walk_id = $3 AND state = 'confirmed')
+       ORDER BY user_id, start_at, id
+     )
+     SELECT ${USER_SUMMARY_JSON} AS "user" FROM first_walks JOIN users ON users.id = first_walks.user_id
+     WHERE first_walks.id = $3 AND ${IS_CONNECTABLE_SQL}
+     ORDER BY users.search_name, users.id`,
+    [userId, now, walkId],
+  );
+  return rows.map((row) => toUserSummary(row.user));
+}
+
+/** The photos that `viewerId` sees in the albums of `walkIds`. */
+export async function countVisiblePhotos(database: Database, viewerId: string, walkIds: string[]): Promise<number> {
+  const { rows } = await database.query<{ photoCount: number }>(
+    `SELECT count(*)::int AS "photoCount" FROM photos
+     WHERE walk_id = ANY($2) AND user_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = $1)`,
+    [viewerId, walkIds],
+  );
+  return rows[0].photoCount;
+}
+
+export async function selectUpcomingHostedWalkIds(
+  database: Database,
+  hostId: string,
+  now: Date,
+  limit: number,
+): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    `SELECT id FROM walks WHERE host_id = $1 AND status = 'published' AND start_at > $2 ORDER BY start_at, id LIMIT $3`,
+    [hostId, now, limit],
+  );
+  return rows.map((row) => row.id);
 }

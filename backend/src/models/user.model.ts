@@ -37,13 +37,28 @@ export async function selectCurrentUser(database: Database, userId: string): Pro
 }
 
 export async function updateUser(database: Database, userId: string, update: UserUpdate): Promise<CurrentUser> {
+  const { displayName, bio, isEmailNotificationEnabled, flair = {} } = update;
   const { rows } = await database.query<UserRow>(
     `UPDATE users SET
        display_name = coalesce($2, display_name),
        bio = coalesce($3, bio),
-       is_email_notification_enabled = coalesce($4, is_email_notification_enabled)
+       is_email_notification_enabled = coalesce($4, is_email_notification_enabled),
+       medium = CASE WHEN $5 THEN $6 ELSE medium END,
+       camera_brands = coalesce($7, camera_brands),
+       subjects = coalesce($8, subjects),
+       favorite_stocks = coalesce($9, favorite_stocks)
      WHERE id = $1 RETURNING ${USER_COLUMNS}`,
-    [userId, update.displayName, update.bio, update.isEmailNotificationEnabled],
+    [
+      userId,
+      displayName,
+      bio,
+      isEmailNotificationEnabled,
+      flair.medium !== undefined,
+      flair.medium,
+      flair.cameraBrands,
+      flair.subjects,
+      flair.favoriteStocks,
+    ],
   );
   return toCurrentUser(rows[0]);
 }

@@ -1,7 +1,8 @@
 import { userUpdateSchema } from '@sidelight/contracts';
 import { Router } from 'express';
 import type { ServiceContext } from '../context.ts';
-import { getCurrentUser, updateCurrentUser } from '../services/user.service.ts';
+import { getCurrentUser, getUserProfile, updateCurrentUser } from '../services/user.service.ts';
+import { parseIdParameter } from './pathParameters.ts';
 
 export function createUserRoutes(context: ServiceContext): Router {
   const router = Router();
@@ -12,6 +13,10 @@ export function createUserRoutes(context: ServiceContext): Router {
 
   router.patch('/me', async (request, response) => {
     response.json(await updateCurrentUser(context, request.session.userId, userUpdateSchema.parse(request.body)));
+  });
+
+  router.get('/users/:userId', async (request, response) => {
+    response.json(await getUserProfile(context, request.session.userId, parseIdParameter(request, 'userId')));
   });
 
   return router;

@@ -1,6 +1,11 @@
-import type { CurrentUser, UserUpdate } from '@sidelight/contracts';
+import type { CurrentUser, UserProfile, UserUpdate } from '@sidelight/contracts';
 import type { ServiceContext } from '../context.ts';
+import type { Database } from '../database/pool.ts';
+import { ApiError } from '../errors.ts';
+import { hasBlocked } from '../models/block.model.ts';
+import { selectSharedWalkCounts } from '../models/connection.model.ts';
 import { selectCurrentUser, updateUser } from '../models/user.model.ts';
+import { countEndedWalks, findProfile, type ProfileRecord } from '../models/userProfile.model.ts';
 
 export function getCurrentUser(context: ServiceContext, userId: string): Promise<CurrentUser> {
   return selectCurrentUser(context.databasePool, userId);
@@ -8,4 +13,31 @@ export function getCurrentUser(context: ServiceContext, userId: string): Promise
 
 export function updateCurrentUser(context: ServiceContext, userId: string, update: UserUpdate): Promise<CurrentUser> {
   return updateUser(context.databasePool, userId, update);
+}
+
+export async function getProfileRecord(database: Database, userId: string): Promise<ProfileRecord> {
+  const profile = await findProfile(database, userId);
+  if (!profile) throw new ApiError(404, 'USER_NOT_FOUND', 'We couldn’t find this person.');
+  return profile;
+}
+
+export async function getUserProfile(context: ServiceContext, viewerId: string, userId: string): Promise<UserProfile> {
+  const { databasePool } = context;
+  const now = context.clock.getCurrentTime();
+  const { user, bio, flair, createdAt } = await getProfileRecord(databasePool, userId);
+  const [{ walkCount, hostedWalkCount }, sharedWalkCounts, isBlocked] = await Promise.all([
+    countEndedWalks(databasePool, userId, now),
+    selectSharedWalkCounts(databasePool, viewerId, [userId], now),
+    hasBlocked(databasePool, viewerId, userId),
+  ]);
+  return {
+    ...user,
+    bio,
+    flair,
+    createdAt: createdAt.toISOString(),
+    walkCount: userId === viewerId ? walkCount : null,
+    hostedWalkCount,
+    sharedWalkCount: sharedWalkCounts.get(userId) ?? 0,
+    isBlocked,
+  };
 }

@@ -1,4 +1,4 @@
-import type { Flair } from '@sidelight/contracts';
+import type { Flair, Medium } from '@sidelight/contracts';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../config/theme.ts';
@@ -6,6 +6,14 @@ import { AppText } from '../AppText.tsx';
 import { Icon } from '../Icon.tsx';
 
 const MEDIUM_LABELS = { film: 'Film', digital: 'Digital', both: 'Film & digital' };
+
+function getTagLabels(flair: Flair): string[] {
+  return [...new Set([...flair.cameraBrands, ...flair.subjects, ...flair.favoriteStocks])];
+}
+
+export function hasFlair(flair: Flair): boolean {
+  return flair.medium !== null || getTagLabels(flair).length > 0;
+}
 
 interface FlairTagsProps {
   flair: Flair;
@@ -15,15 +23,16 @@ interface FlairTagsProps {
 
 /** The medium, cameras, subjects and film stocks as wrapping tags. Renders nothing for an empty flair. */
 export function FlairTags({ flair, maxCount = Infinity }: FlairTagsProps): ReactElement | null {
-  const labels = [...new Set([...flair.cameraBrands, ...flair.subjects, ...flair.favoriteStocks])];
-  if (flair.medium === null && labels.length === 0) return null;
+  if (!hasFlair(flair)) return null;
 
   return (
     <View style={styles.tags}>
       {flair.medium !== null && <MediumTag medium={flair.medium} />}
-      {labels.slice(0, flair.medium === null ? maxCount : maxCount - 1).map((label) => (
-        <FlairTag key={label} label={label} />
-      ))}
+      {getTagLabels(flair)
+        .slice(0, flair.medium === null ? maxCount : maxCount - 1)
+        .map((label) => (
+          <FlairTag key={label} label={label} />
+        ))}
     </View>
   );
 }
@@ -45,13 +54,7 @@ export function FlairTag({ label, leading, isLarge }: FlairTagProps): ReactEleme
   );
 }
 
-export function MediumTag({
-  medium,
-  isLarge,
-}: {
-  medium: NonNullable<Flair['medium']>;
-  isLarge?: boolean;
-}): ReactElement {
+export function MediumTag({ medium, isLarge }: { medium: Medium; isLarge?: boolean }): ReactElement {
   const icon = <Icon name={medium === 'digital' ? 'hardware-chip-outline' : 'film-outline'} size={isLarge ? 15 : 13} />;
   return <FlairTag label={MEDIUM_LABELS[medium]} leading={icon} isLarge={isLarge} />;
 }

@@ -1,11 +1,78 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useUserProfile } from '../../api/profiles.ts';
+import { Button } from '../../components/Button.tsx';
+import { EmptyState } from '../../components/EmptyState.tsx';
+import { IconButton } from '../../components/IconButton.tsx';
+import { OfflineBanner } from '../../components/OfflineBanner.tsx';
+import { PersonMenuButton } from '../../components/people/PersonMenuButton.tsx';
+import { getUsableData, QueryContent } from '../../components/QueryContent.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { ScreenHeader } from '../../components/ScreenHeader.tsx';
+import { RowListSkeleton, Skeleton, SkeletonBlock } from '../../components/Skeleton.tsx';
+import { radii, spacing } from '../../config/theme.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { useCurrentUser } from '../../stores/sessionStore.ts';
+import { OtherProfile } from './OtherProfile.tsx';
+import { OwnProfile } from './OwnProfile.tsx';
 
-export function UserProfileScreen(): ReactElement {
+export function UserProfileScreen({ navigation, route }: ScreenProps<'UserProfile'>): ReactElement {
+  const currentUser = useCurrentUser();
+  const profileQuery = useUserProfile(route.params.userId);
+  const user = getUsableData(profileQuery);
+
+  if (route.params.userId === currentUser.id) {
+    return (
+      <Screen>
+        <ScreenHeader title="Your profile">
+          <IconButton icon="create-outline" label="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
+        </ScreenHeader>
+        <OfflineBanner />
+        <OwnProfile />
+      </Screen>
+    );
+  }
+
   return (
     <Screen>
-      <ScreenHeader title="UserProfile" />
+      <ScreenHeader title="Profile">
+        {user && !user.isDeleted && <PersonMenuButton user={user} isBlocked={user.isBlocked} />}
+      </ScreenHeader>
+      <OfflineBanner />
+      <QueryContent query={profileQuery} skeleton={<ProfileSkeleton />}>
+        {(profile) =>
+          profile.isDeleted ? (
+            <EmptyState
+              picture="person"
+              color="secondaryText"
+              title="Deleted user"
+              message="This person has left Sidelight, and their profile went with them."
+            >
+              <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
+            </EmptyState>
+          ) : (
+            <OtherProfile profile={profile} />
+          )
+        }
+      </QueryContent>
     </Screen>
   );
 }
+
+function ProfileSkeleton(): ReactElement {
+  return (
+    <View style={styles.skeleton}>
+      <RowListSkeleton rowCount={1} pictureSize={86} />
+      <Skeleton>
+        <SkeletonBlock height={14} />
+        <SkeletonBlock width="60%" height={14} />
+        <SkeletonBlock height={74} radius={radii.card} />
+        <SkeletonBlock height={220} radius={radii.card} />
+      </Skeleton>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+});
