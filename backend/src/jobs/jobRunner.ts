@@ -2,6 +2,7 @@ import type { TaskList } from 'graphile-worker';
 import type { ServiceContext } from '../context.ts';
 import { deleteExpiredSignInCodes } from '../services/auth.service.ts';
 import { createMediaTasks } from './media.job.ts';
+import { createModerationTasks } from './moderation.job.ts';
 import { createNotificationSocketTasks, createNotificationTasks } from './notification.job.ts';
 import { startWorkerPool } from './workerPool.ts';
 
@@ -11,6 +12,7 @@ const CRONTAB = ['* * * * * create_due_reminders', '0 * * * * delete_expired_sig
 export async function startJobRunner(context: ServiceContext): Promise<() => Promise<void>> {
   const taskList: TaskList = {
     ...createMediaTasks(context),
+    ...createModerationTasks(context),
     ...createNotificationTasks(context),
     delete_expired_sign_in_codes: () => deleteExpiredSignInCodes(context),
   };
