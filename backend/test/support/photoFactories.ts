@@ -34,7 +34,7 @@ export async function insertPhotoRows(
 ): Promise<string[]> {
   const { rows } = await server.databasePool.query<{ id: string }>(
     `INSERT INTO photos (walk_id, user_id, file_id, width, height, thumbhash, created_at)
-     SELECT $1, $2, gen_random_uuid(), 3072, 2048, 'THUMBHASH', $3 FROM generate_series(1, $4)
+     SELECT $1, $2, gen_random_uuid(), 3072, 2048, 'mlkKFYIEiZaKaJiCeHhniDWDQEcJ', $3 FROM generate_series(1, $4)
      RETURNING id`,
     [walk.id, user.id, server.clock.getCurrentTime(), photoCount],
   );
