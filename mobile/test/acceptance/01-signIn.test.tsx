@@ -15,4 +15,5 @@ it('acceptance check 1: a first sign-in opens Discover with its empty state', as
   await pressButton('Find a walk');
 
   expect(await screen.findByRole('tab', { name: 'Discover', selected: true })).toBeOnTheScreen();
+  expect(await screen.findByText('No walks nearby yet — host one')).toBeOnTheScreen();
 });

@@ -1,11 +1,90 @@
+import type { Walk } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type RefreshControlProps } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useWalk } from '../../api/walks.ts';
+import { ErrorState } from '../../components/ErrorState.tsx';
+import { IconButton } from '../../components/IconButton.tsx';
+import { getUsableData } from '../../components/QueryContent.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { ScreenHeader } from '../../components/ScreenHeader.tsx';
+import { getSpotStatus } from '../../components/walk/spotStatus.ts';
+import { colors, spacing } from '../../config/theme.ts';
+import { useBottomPadding } from '../../hooks/useBottomPadding.ts';
+import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
+import { useRefreshControl } from '../../hooks/useRefreshControl.tsx';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { useCurrentUser } from '../../stores/sessionStore.ts';
+import { shareWalk } from '../Hosting/shareWalk.ts';
+import { useWalkActions } from './useWalkActions.ts';
+import { WalkActionBar } from './WalkActionBar.tsx';
+import { WalkDetailSkeleton } from './WalkDetailSkeleton.tsx';
+import { WalkHero } from './WalkHero.tsx';
+import { WalkSections } from './WalkSections.tsx';
+import { WalkSheets } from './WalkSheets.tsx';
+import { WalkTopBar } from './WalkTopBar.tsx';
 
-export function WalkDetailScreen(): ReactElement {
+export function WalkDetailScreen({ route }: ScreenProps<'WalkDetail'>): ReactElement {
+  const query = useWalk(route.params.walkId);
+  const refreshControl = useRefreshControl(query.refetch);
+  const walk = getUsableData(query);
+
+  if (walk) return <WalkDetail walk={walk} refreshControl={refreshControl} />;
+  if (!query.error) return <WalkDetailSkeleton />;
   return (
     <Screen>
-      <ScreenHeader title="WalkDetail" />
+      <ScreenHeader title="Walk" />
+      <ScrollView contentContainerStyle={styles.error}>
+        <ErrorState error={query.error} onRetry={() => void query.refetch()} />
+      </ScrollView>
     </Screen>
   );
 }
+
+interface WalkDetailProps {
+  walk: Walk;
+  refreshControl: ReactElement<RefreshControlProps>;
+}
+
+function WalkDetail({ walk, refreshControl }: WalkDetailProps): ReactElement {
+  const now = useCurrentTime();
+  const status = getSpotStatus(walk, useCurrentUser().id, now);
+  const actions = useWalkActions(walk);
+  const paddingBottom = useBottomPadding();
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+
+  return (
+    <View style={styles.screen}>
+      <WalkTopBar title={walk.title} scrollOffset={scrollOffset}>
+        {walk.status === 'published' && (
+          <IconButton icon="share-outline" label="Share" variant="overlay" onPress={() => shareWalk(walk)} />
+        )}
+        {walk.status !== 'draft' && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="More actions"
+            variant="overlay"
+            isBusy={actions.isCreatingDraft}
+            onPress={() => actions.showSheet('menu')}
+          />
+        )}
+      </WalkTopBar>
+      <Animated.ScrollView
+        onScroll={handleScroll}
+        refreshControl={refreshControl}
+        contentContainerStyle={{ paddingBottom }}
+      >
+        <WalkHero walk={walk} status={status} now={now} scrollOffset={scrollOffset} />
+        <WalkSections walk={walk} status={status} now={now} actions={actions} />
+      </Animated.ScrollView>
+      <WalkActionBar walk={walk} status={status} now={now} actions={actions} />
+      {walk.status !== 'draft' && <WalkSheets walk={walk} now={now} actions={actions} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  error: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+});
