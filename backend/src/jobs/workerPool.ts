@@ -35,7 +35,11 @@ export async function startWorkerPool(
       // Without batching, a failure to record a job's result is an unhandled rejection, which ends the process.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
-    runner.promise.catch(scheduleRestart);
+    runner.events.once('pool:fatalError', ({ error }) => {
+      // Not awaited: after a second failure of this kind, the runner never finishes stopping.
+      runner?.stop().catch(() => undefined);
+      scheduleRestart(error);
+    });
   }
 
   function scheduleRestart(error: unknown): void {
@@ -52,7 +56,6 @@ export async function startWorkerPool(
     isStopping = true;
     clearTimeout(restartTimer);
     await startup;
-    // `stop` rejects if the runner is already shutting down after an error.
-    await Promise.allSettled([runner?.stop(), runner?.promise]);
+    await runner?.stop();
   };
 }

@@ -23,7 +23,7 @@ export function Conversation({ walk, history }: { walk: Walk; history: MessageHi
 
   return (
     <>
-      <View style={styles.messages} {...dragHandlers}>
+      <View testID="message-area" style={styles.messages} {...dragHandlers}>
         {rows.length === 0 ? (
           <EmptyChat walk={walk} isLoaded={!history.hasOlderMessages} />
         ) : (
