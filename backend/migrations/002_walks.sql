@@ -38,6 +38,8 @@ CREATE TABLE walks (
 CREATE INDEX walks_host_index ON walks (host_id, start_at);
 CREATE UNIQUE INDEX walks_client_index ON walks (host_id, client_id) WHERE client_id IS NOT NULL;
 CREATE INDEX walks_source_index ON walks (source_walk_id) WHERE source_walk_id IS NOT NULL;
--- For a radius search the planner picks the first index in sparse areas and the second in dense ones.
-CREATE INDEX walks_position_index ON walks (meeting_lat, meeting_lng, start_at) WHERE status = 'published';
-CREATE INDEX walks_start_index ON walks (start_at, meeting_lat, meeting_lng) WHERE status = 'published';
+-- A radius search reads the upcoming walks of each one-degree cell that it touches.
+CREATE INDEX walks_cell_index ON walks (floor(meeting_lat), floor(meeting_lng), start_at, id)
+  INCLUDE (meeting_lat, meeting_lng, host_id) WHERE status = 'published';
+-- For the reminder sweep.
+CREATE INDEX walks_start_index ON walks (start_at) WHERE status = 'published';
