@@ -22,7 +22,7 @@ CREATE TABLE cities (
 );
 CREATE INDEX cities_latitude_index ON cities (lat);
 
--- city_id has no foreign key: both tables are written once, by one statement, and a check per row slows the first start.
+-- city_id has no foreign key: both tables are written once, in one transaction, and a check per row slows the first start.
 CREATE TABLE city_names (
   search_name text COLLATE "C" NOT NULL,
   city_id integer NOT NULL,

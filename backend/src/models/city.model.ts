@@ -22,9 +22,14 @@ export interface CityRecord extends Point {
 }
 
 export interface NewCity extends CityRecord {
-  primaryNames: string[];
-  alternateNames: string[];
   qualifiers: string;
+}
+
+export interface NewCityName {
+  searchName: string;
+  cityId: number;
+  isPrimary: boolean;
+  population: number;
 }
 
 /** All text is normalized, and therefore free of LIKE wildcards. */
@@ -40,23 +45,28 @@ export async function hasCities(database: Database): Promise<boolean> {
   return rowCount === 1;
 }
 
+/** Passes one array per column, which PostgreSQL reads several times faster than JSON rows. */
 export async function insertCities(client: PoolClient, cities: NewCity[]): Promise<void> {
-  // Inserting names in index order is faster, and stores the matches of a prefix on adjacent pages.
+  const columns = ['id', 'name', 'region', 'countryCode', 'lat', 'lng', 'population', 'qualifiers'] as const;
   await client.query(
-    `WITH new_cities AS (
-       SELECT * FROM json_to_recordset($1) AS city (id integer, name text, region text, "countryCode" text,
-         lat float8, lng float8, population integer, qualifiers text, "primaryNames" text[], "alternateNames" text[])
-     ), inserted_cities AS (
-       INSERT INTO cities (id, name, region, country_code, lat, lng, population, search_qualifiers)
-       SELECT id, name, region, "countryCode", lat, lng, population, ' ' || qualifiers FROM new_cities
-     )
-     INSERT INTO city_names (search_name, city_id, is_primary, population)
-     SELECT search_name, id, search_name = ANY("primaryNames"), population
-     FROM new_cities, unnest("primaryNames" || "alternateNames") AS search_name
-     ORDER BY search_name COLLATE "C"`,
-    [JSON.stringify(cities)],
+    `INSERT INTO cities (id, name, region, country_code, lat, lng, population, search_qualifiers)
+     SELECT unnest($1::integer[]), unnest($2::text[]), unnest($3::text[]), unnest($4::text[]),
+       unnest($5::float8[]), unnest($6::float8[]), unnest($7::integer[]), ' ' || unnest($8::text[])`,
+    columns.map((column) => cities.map((city) => city[column])),
   );
-  await client.query('ANALYZE cities (id, lat), city_names (search_name)');
+}
+
+export async function insertCityNames(client: PoolClient, names: NewCityName[]): Promise<void> {
+  const columns = ['searchName', 'cityId', 'isPrimary', 'population'] as const;
+  // Inserting in index order is faster, and stores the matches of a prefix on adjacent pages.
+  await client.query(
+    `INSERT INTO city_names (search_name, city_id, is_primary, population)
+     SELECT unnest($1::text[]) COLLATE "C" AS search_name, unnest($2::integer[]), unnest($3::boolean[]),
+       unnest($4::integer[])
+     ORDER BY search_name`,
+    columns.map((column) => names.map((name) => name[column])),
+  );
+  await client.query('ANALYZE cities (lat), city_names (search_name)');
 }
 
 /** Ranks exact names, then prefixes of primary names, then prefixes of alternate names, each by population. */

@@ -6,15 +6,23 @@ import { getCountrySearchText } from '../countries.ts';
 import { abbreviateWords } from '../search/abbreviations.ts';
 import { POSTAL_ABBREVIATIONS } from './postalAbbreviations.ts';
 
-function getSearchNames(name: string, alternateNameList: string): Pick<NewCity, 'primaryNames' | 'alternateNames'> {
-  const searchName = normalizeSearchText(name);
-  const primaryNames = [...new Set([searchName, abbreviateWords(searchName)])];
-  const alternateNames = [...new Set(alternateNameList.split(',').map(normalizeSearchText))];
-  return { primaryNames, alternateNames: alternateNames.filter((other) => other && !primaryNames.includes(other)) };
+interface GazetteerCity extends NewCity {
+  /** Comma-separated. */
+  alternateNameList: string;
+}
+
+/** The distinct normalized names of a city. "St Malo" counts as a primary name of Saint-Malo. */
+export function getCityNames({ id, name, alternateNameList, population }: GazetteerCity): NewCityName[] {
+  const fullName = normalizeSearchText(name);
+  const primaryNames = [fullName, abbreviateWords(fullName)];
+  const searchNames = new Set([...primaryNames, ...alternateNameList.split(',').map(normalizeSearchText)]);
+  return [...searchNames]
+    .filter(Boolean)
+    .map((searchName) => ({ searchName, cityId: id, isPrimary: primaryNames.includes(searchName), population }));
 }
 
 /** Reads the gzipped, tab-separated city list that backend/data/README.md describes. */
-export async function readGazetteer(filePath: string): Promise<NewCity[]> {
+export async function readGazetteer(filePath: string): Promise<GazetteerCity[]> {
   const text = gunzipSync(await readFile(filePath)).toString();
   const lines = text.split('\n').slice(1).filter(Boolean);
   const qualifiersByRegion = new Map<string, string>();
@@ -41,7 +49,7 @@ export async function readGazetteer(filePath: string): Promise<NewCity[]> {
       lng: Number(lng),
       population: Number(population),
       qualifiers: getQualifiers(countryCode, region),
-      ...getSearchNames(name, alternateNameList),
+      alternateNameList,
     };
   });
 }

@@ -9,7 +9,8 @@ const WALKABLE_HIGHWAYS = new Set([
 /** Walkable only where the `foot` tag allows it. */
 const RESTRICTED_HIGHWAYS = new Set(['bridleway', 'busway', 'motorway', 'motorway_link']);
 
-const CLOSED_ACCESS_VALUES = new Set(['no', 'private']);
+const CLOSED_ACCESS_VALUES = new Set(['no', 'private', 'agricultural', 'forestry', 'emergency', 'military']);
+const WALKABLE_SAC_SCALES = new Set(['strolling', 'hiking']);
 const SOLID_BARRIERS = new Set(['wall', 'fence']);
 
 function isClosedToPedestrians(tags: OsmTags): boolean {
@@ -18,6 +19,9 @@ function isClosedToPedestrians(tags: OsmTags): boolean {
 
 export function isWalkableWay(tags: OsmTags): boolean {
   if (!tags.highway || isClosedToPedestrians(tags)) return false;
+  // The outline of a square runs along its facades and is no path; the ways that cross the square are.
+  if (tags.area === 'yes') return false;
+  if (tags.sac_scale && !WALKABLE_SAC_SCALES.has(tags.sac_scale)) return false;
   if (RESTRICTED_HIGHWAYS.has(tags.highway) || tags.motorroad === 'yes') return tags.foot !== undefined;
   return WALKABLE_HIGHWAYS.has(tags.highway);
 }

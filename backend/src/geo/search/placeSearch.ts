@@ -22,6 +22,11 @@ interface PlaceSearch {
   origin: Point;
 }
 
+interface NamedCityResult {
+  places: Place[];
+  cities: Place[];
+}
+
 async function createCoordinatePlace(database: Database, point: Point, origin: Point): Promise<Place> {
   const { error } = coordinateSchema.safeParse(toCoordinate(point));
   if (error) throw createValidationError({ query: error.issues[0].message });
@@ -55,10 +60,7 @@ function searchAround({ database, regions, origin }: PlaceSearch, center: Point,
 }
 
 /** Searches around the city that each query names. Without a match, `cities` holds the last city recognized. */
-async function searchNamedCity(
-  search: PlaceSearch,
-  queries: PlaceQuery[],
-): Promise<{ places: Place[]; cities: Place[] }> {
+async function searchNamedCity(search: PlaceSearch, queries: PlaceQuery[]): Promise<NamedCityResult> {
   let cities: Place[] = [];
   for (const { searchText, localityText } of queries) {
     const matches = await matchCities(search.database, localityText, { isPrefix: false });
@@ -70,28 +72,30 @@ async function searchNamedCity(
   return { places: [], cities };
 }
 
+/** Tries the city after a comma, the regions near the origin, all regions, and last a city without a comma. */
 async function searchByText(search: PlaceSearch, query: string): Promise<Place[]> {
   const { database, regions, origin } = search;
-  const placeQuery = parsePlaceQuery(query);
-  const { searchText } = placeQuery;
+  const { searchText, localityText } = parsePlaceQuery(query);
   if (!searchText) return [];
 
-  const afterComma = await searchNamedCity(search, [placeQuery]);
-  if (afterComma.places.length > 0) return afterComma.places;
+  const namedCityResult = await searchNamedCity(search, [{ searchText, localityText }]);
+  if (namedCityResult.places.length > 0) return namedCityResult.places;
 
   const nearbyPlaces = await searchAround(search, origin, searchText);
-  const isPrefix = nearbyPlaces.length === 0 || !regions.some((region) => isInBounds(region.bounds, origin));
-  const matchingCities = toCityPlaces(await matchCities(database, query, { isPrefix }), origin);
-  const cities = matchingCities.length > 0 ? matchingCities : afterComma.cities;
-  if (nearbyPlaces.length > 0 || cities.length === MAX_RESULT_COUNT) {
-    return [...nearbyPlaces.slice(0, MAX_RESULT_COUNT - Math.min(cities.length, RESERVED_CITY_COUNT)), ...cities];
+  const hasLocalMatch = nearbyPlaces.length > 0 && regions.some((region) => isInBounds(region.bounds, origin));
+  const cityMatches = await matchCities(database, query, { isPrefix: !hasLocalMatch });
+  const cities = cityMatches.length > 0 ? toCityPlaces(cityMatches, origin) : namedCityResult.cities;
+  if (hasLocalMatch) {
+    const placeCount = MAX_RESULT_COUNT - Math.min(cities.length, RESERVED_CITY_COUNT);
+    return [...nearbyPlaces.slice(0, placeCount), ...cities];
   }
+  if (nearbyPlaces.length > 0 || cities.length === MAX_RESULT_COUNT) return [...cities, ...nearbyPlaces];
 
   const distantPlaces = await searchRegions(database, { regionIds: regions.map(({ id }) => id), origin }, searchText);
   if (cities.length > 0 || distantPlaces.length > 0) return [...cities, ...distantPlaces];
 
-  const withoutComma = await searchNamedCity(search, splitTrailingLocality(searchText));
-  return [...withoutComma.places, ...withoutComma.cities];
+  const trailingCityResult = await searchNamedCity(search, splitTrailingLocality(searchText));
+  return [...trailingCityResult.places, ...trailingCityResult.cities];
 }
 
 export async function searchPlaces(database: Database, query: string, origin: Point): Promise<Place[]> {
