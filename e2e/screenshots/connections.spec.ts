@@ -98,7 +98,7 @@ test('detail', async ({ openApp, backend }) => {
   await page.getByText('You and Noor').waitFor();
   await captureScreen(page, 'connections/detail');
 
-  await page.setViewportSize({ width: 390, height: 1730 });
+  await page.setViewportSize({ width: 390, height: 1800 });
   await captureScreen(page, 'connections/detail-full-length');
 
   await page.setViewportSize({ width: 390, height: 844 });

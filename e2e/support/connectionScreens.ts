@@ -24,6 +24,7 @@ export function searchConnections(page, text) {
 }
 
 /** Expects Walk Detail to be open. */
-export function openInviteScreen(page) {
-  return page.getByRole('button', { name: /^Invite/ }).click();
+export async function openInviteScreen(page) {
+  await pressButton(page, 'More actions');
+  await page.getByRole('dialog').getByRole('button', { name: 'Invite' }).click();
 }

@@ -1,6 +1,6 @@
 import type { Connection, ConnectionSort } from '@sidelight/contracts';
 import type { Database } from '../database/pool.ts';
-import { IS_CONNECTABLE_SQL, SHARED_WALKS_SQL } from './connection.model.ts';
+import { IS_CONNECTABLE_SQL } from './connection.model.ts';
 import { SEARCH_TABLES_SQL } from './connectionSearch.model.ts';
 import { toUserSummary, USER_SUMMARY_JSON, type UserSummaryRow } from './userSummary.model.ts';
 
@@ -53,8 +53,10 @@ export async function selectConnections(
   const { rows } = await database.query<ConnectionRow>(
     `WITH ${SEARCH_TABLES_SQL},
      histories AS (
-       SELECT user_id, count(*)::int AS shared_walk_count, max(start_at) AS last_start_at
-       FROM (${SHARED_WALKS_SQL}) AS shared_walks GROUP BY user_id
+       SELECT user_id, count(*)::int AS shared_walk_count,
+         max(start_at) AS last_start_at, max(walk_number) AS last_walk_number
+       FROM ended_walks JOIN participations ON participations.walk_id = ended_walks.id
+       WHERE state = 'confirmed' AND user_id <> $1 GROUP BY user_id
      ),
      connections AS (
        SELECT histories.*, count(*) OVER ()::int AS total_count,
@@ -77,10 +79,7 @@ export async function selectConnections(
        last_walk.id AS "lastWalkId", last_walk.title AS "lastWalkTitle", last_start_at AS "lastWalkStartAt",
        is_indirect_match AS "isIndirectMatch", sort_value AS "sortValue", sort_name AS "sortName", user_id AS "userId"
      FROM page JOIN users ON users.id = page.user_id
-     JOIN (
-       SELECT DISTINCT ON (user_id) user_id, id, title FROM (${SHARED_WALKS_SQL}) AS shared_walks
-       WHERE user_id IN (SELECT user_id FROM page) ORDER BY user_id, start_at DESC, id DESC
-     ) AS last_walk USING (user_id)
+     JOIN ended_walks AS last_walk ON last_walk.walk_number = page.last_walk_number
      ORDER BY is_indirect_match, sort_value, sort_name, user_id`,
     [userId, asOf, searchWords, limit, after?.isIndirectMatch, after?.sortValue, after?.sortName, after?.userId],
   );

@@ -4,19 +4,24 @@ import { ENDED_WALKS_SQL } from './connection.model.ts';
 
 /**
  * Common table expressions for the search words in `$3`, after the parameters of `ENDED_WALKS_SQL`.
+ * - `ended_walks` numbers the walks from the oldest. It is materialized because among many small walks the planner
+ *   would otherwise look a walk up once per member.
  * - `patterns` has one LIKE pattern per word. A Latin word matches the start of a word. Any other matches anywhere,
  *   because some scripts have no spaces. `to_search_text` removes LIKE's wildcards.
  * - `title_matches` has one row per pattern, ended walk whose title it matches, and member of that walk.
  */
 export const SEARCH_TABLES_SQL = `
+  ended_walks AS MATERIALIZED (
+    SELECT id, title, start_at, row_number() OVER (ORDER BY start_at, id) AS walk_number
+    FROM (${ENDED_WALKS_SQL}) AS unnumbered_walks
+  ),
   patterns AS MATERIALIZED (
     SELECT '%' || CASE WHEN word ~ '^[a-z0-9]' THEN to_search_text(word) ELSE ltrim(to_search_text(word)) END || '%'
       AS pattern
     FROM unnest($3::text[]) AS word
   ),
   searchable_walks AS MATERIALIZED (
-    SELECT id, title, start_at, to_search_text(title) AS search_title FROM (${ENDED_WALKS_SQL}) AS ended_walks
-    WHERE cardinality($3) > 0
+    SELECT id, title, start_at, to_search_text(title) AS search_title FROM ended_walks WHERE cardinality($3) > 0
   ),
   matched_walks AS MATERIALIZED (
     SELECT id, title, start_at, pattern, count(*) OVER (PARTITION BY id) AS pattern_count

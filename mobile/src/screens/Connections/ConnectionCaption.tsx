@@ -31,7 +31,7 @@ export function ConnectionCaption({ connection: { match, lastWalk } }: { connect
       <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.truncatedText}>
         Last: {lastWalk.title}
       </AppText>
-      <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
+      <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2} style={styles.age}>
         · {formatTimeSinceWalk(lastWalk.startAt, getServerTime())}
       </AppText>
     </View>
@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
   matches: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
   matchedField: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
   lastWalk: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  age: { flexShrink: 0 },
   truncatedText: { flexShrink: 1 },
 });

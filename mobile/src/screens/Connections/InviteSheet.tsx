@@ -49,7 +49,7 @@ export function InviteSheet({ user, onClose }: { user: UserSummary; onClose: () 
             <AppText role="heading" variant="title">
               Invite {firstName}
             </AppText>
-            <AppText color="secondaryText">They get a notification and ask for a spot.</AppText>
+            <AppText color="secondaryText">They’re notified and can ask for a spot.</AppText>
           </View>
           <QueryContent
             query={walksQuery}

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText.tsx';
 import { applyOpacity, colors, radii, spacing } from '../../config/theme.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useCurrentUser } from '../../stores/sessionStore.ts';
-import { formatDistance } from '../../utils/numberFormat.ts';
+import { formatKilometers } from '../../utils/numberFormat.ts';
 import { formatDate } from '../../utils/timeFormat.ts';
 import { PhotoPrint } from './PhotoPrint.tsx';
 
@@ -60,7 +60,7 @@ function WalkPrint({ walk, side }: TimelinePartProps): ReactElement {
           {walk.title}
         </AppText>
         <AppText variant="badge" weight="semibold" color="paperSecondaryText">
-          {photoCountText} · {formatDistance(walk.routeDistanceM)}
+          {photoCountText} · {formatKilometers(walk.routeDistanceM)}&nbsp;km
         </AppText>
       </View>
     </PhotoPrint>
@@ -72,7 +72,9 @@ function DateLabel({ walk, side, isFirstWalk }: TimelinePartProps & { isFirstWal
   const alignment = side === 'left' && styles.endAlignedText;
   return (
     <View accessible style={[styles.label, side === 'left' ? styles.leftLabel : styles.rightLabel]}>
-      <View style={[styles.marker, isFirstWalk && styles.firstWalkMarker]} />
+      <View style={[styles.markerColumn, isFirstWalk && styles.lineEnd]}>
+        <View style={[styles.marker, isFirstWalk && styles.firstWalkMarker]} />
+      </View>
       <View style={styles.labelText}>
         <AppText variant="title" style={alignment}>
           {formatDate(walk.startAt, 'd MMM', walk.startUtcOffsetMinutes)}{' '}
@@ -110,20 +112,21 @@ const styles = StyleSheet.create({
     backgroundColor: applyOpacity(colors.primary, 0.55),
   },
   column: { width: '50%' },
-  leftPrint: { marginTop: spacing.gutter, marginRight: LINE_CLEARANCE },
+  leftPrint: { marginTop: spacing.md, marginRight: LINE_CLEARANCE },
   rightPrint: { marginLeft: LINE_CLEARANCE },
   caption: { gap: 1, paddingHorizontal: 3, paddingTop: spacing.sm },
-  label: { gap: LINE_CLEARANCE },
+  label: { flexGrow: 1, gap: LINE_CLEARANCE },
   leftLabel: { flexDirection: 'row-reverse', paddingTop: spacing.xl },
-  rightLabel: { flexDirection: 'row', paddingTop: 64, paddingBottom: 28 },
+  rightLabel: { flexDirection: 'row', paddingTop: 60, paddingBottom: spacing.xl },
   labelText: { flex: 1 },
   endAlignedText: { textAlign: 'right' },
   year: { letterSpacing: 0 },
+  markerColumn: { marginTop: 7, marginHorizontal: -MARKER_SIZE / 2 },
+  // Covers the line below the marker of the oldest walk.
+  lineEnd: { backgroundColor: colors.background },
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
-    marginTop: 7,
-    marginHorizontal: -MARKER_SIZE / 2,
     borderRadius: radii.round,
     borderWidth: 3,
     borderColor: colors.primaryTint,

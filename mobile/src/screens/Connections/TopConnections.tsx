@@ -19,8 +19,8 @@ interface PrintLayout {
 const LAYOUTS: Record<number, PrintLayout[]> = {
   1: [{ rank: 0, tiltDeg: -2, isLarge: true }],
   2: [
-    { rank: 0, tiltDeg: -3, isLarge: true },
-    { rank: 1, tiltDeg: 3, isLarge: true },
+    { rank: 0, tiltDeg: -2, isLarge: true },
+    { rank: 1, tiltDeg: 2, isLarge: true },
   ],
   3: [
     { rank: 1, tiltDeg: -4, isLarge: false },
