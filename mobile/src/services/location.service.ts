@@ -61,6 +61,7 @@ export const locationService: FeatureService = {
     return () => {
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
       stopForegroundSharing?.();
+      resetFixThrottle();
       unloadSharingState();
       clearLiveFixes();
       useLocationAccessStore.setState({ access: undefined });

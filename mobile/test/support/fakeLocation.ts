@@ -30,6 +30,5 @@ export function createFakeLocation() {
       listeners.forEach((listener) => listener(getPosition()));
     },
     hasBackgroundUpdates: () => hasBackgroundUpdates,
-    getWatcherCount: () => listeners.size,
   };
 }
