@@ -1,17 +1,22 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
+import { GridBackdrop } from '../../../mobile/src/device/map/plain/GridBackdrop.tsx';
 import { usePlainMap } from '../../../mobile/src/device/map/plain/plainMapContext.ts';
-import { drawStreetMap } from './drawStreetMap.ts';
+import { drawStreets, selectVisibleStreets } from './drawStreetMap.ts';
 import { loadStreetMap, useStreetMapStore } from './streetMapStore.ts';
 
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 300;
 /** A browser reports a trackpad's pinch as small wheel movements with `ctrlKey` set. */
 const PINCH_PIXELS_PER_ZOOM_LEVEL = 60;
 
-/** Draws Gothenburg's streets behind the plain map, and zooms the map with the mouse wheel. */
+/** Draws Gothenburg's streets behind the plain map, or a grid elsewhere, and zooms with the mouse wheel. */
 export function StreetBackdrop(): ReactElement {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const streetMap = useStreetMapStore((state) => state.streetMap);
   const { camera, viewport, applyZoomStep } = usePlainMap();
+  const visibleStreets = useMemo(
+    () => streetMap && selectVisibleStreets(streetMap, camera, viewport),
+    [streetMap, camera, viewport],
+  );
   const { width, height } = viewport;
   const pixelRatio = window.devicePixelRatio;
 
@@ -34,18 +39,22 @@ export function StreetBackdrop(): ReactElement {
 
   useLayoutEffect(() => {
     const context = canvasRef.current?.getContext('2d');
-    if (!context || !streetMap) return;
-    context.setTransform(pixelRatio, 0, 0, pixelRatio, 0, 0);
-    drawStreetMap(context, streetMap, camera, viewport);
-  }, [streetMap, camera, viewport, pixelRatio]);
+    if (!context || !visibleStreets) return;
+    context.reset();
+    context.scale(pixelRatio, pixelRatio);
+    drawStreets(context, visibleStreets);
+  }, [visibleStreets, pixelRatio]);
 
   return (
-    <canvas
-      ref={canvasRef}
-      aria-hidden
-      width={width * pixelRatio}
-      height={height * pixelRatio}
-      style={{ width, height }}
-    />
+    <>
+      {visibleStreets?.roads.length === 0 && <GridBackdrop />}
+      <canvas
+        ref={canvasRef}
+        aria-hidden
+        width={width * pixelRatio}
+        height={height * pixelRatio}
+        style={{ position: 'absolute', width, height }}
+      />
+    </>
   );
 }

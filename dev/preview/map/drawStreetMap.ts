@@ -18,6 +18,13 @@ interface Transform extends PlanePoint {
   scale: number;
 }
 
+interface VisibleStreets {
+  roads: Road[];
+  labels: RoadLabel[];
+  transform: Transform;
+  zoom: number;
+}
+
 /** From bottom to top. The extract has no buildings, so a wide band along the streets shows the built-up area. */
 const LAYERS: Layer[] = [
   { roadClasses: ['street'], color: '#1A202D', minZoom: 12, width: 64, widthGrowth: 2 },
@@ -82,12 +89,7 @@ function getVisibleBox({ width, height }: Viewport, { x, y, scale }: Transform):
   };
 }
 
-export function drawStreetMap(
-  context: CanvasRenderingContext2D,
-  streetMap: IndexedStreetMap,
-  camera: Camera,
-  viewport: Viewport,
-): void {
+export function selectVisibleStreets(streetMap: IndexedStreetMap, camera: Camera, viewport: Viewport): VisibleStreets {
   const transform = {
     ...projectToScreen(unprojectFromMercator(streetMap.origin), camera, viewport),
     scale: getWorldSize(camera.zoom) / streetMap.worldSize,
@@ -99,8 +101,13 @@ export function drawStreetMap(
   const labels = streetMap.labels.filter(
     ({ x, y, minZoom }) => minZoom <= camera.zoom && x > left && x < right && y > top && y < bottom,
   );
+  return { roads, labels, transform, zoom: camera.zoom };
+}
 
-  context.clearRect(0, 0, viewport.width, viewport.height);
-  drawRoads(context, roads, transform, camera.zoom);
+export function drawStreets(
+  context: CanvasRenderingContext2D,
+  { roads, labels, transform, zoom }: VisibleStreets,
+): void {
+  drawRoads(context, roads, transform, zoom);
   drawLabels(context, labels, transform);
 }

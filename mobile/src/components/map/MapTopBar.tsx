@@ -5,7 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { applyOpacity, colors, sizes, spacing } from '../../config/theme.ts';
 import { BackButton } from '../ScreenHeader.tsx';
 
-const SCRIM_COLORS = [applyOpacity(colors.background, 0.9), applyOpacity(colors.background, 0)] as const;
+const SCRIM_COLORS = [
+  colors.background,
+  applyOpacity(colors.background, 0.7),
+  applyOpacity(colors.background, 0),
+] as const;
 
 /** The distance from the top of the screen to the bottom of `MapTopBar`, for the map's `insets.top`. */
 export function useMapTopBarHeight(): number {

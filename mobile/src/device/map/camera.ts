@@ -31,6 +31,8 @@ const STREET_ZOOM = 15.5;
 const MAX_FIT_ZOOM = 17;
 /** Clears a meeting pin, which stands above its point, and a stop's label. */
 const FIT_MARGIN = 52;
+/** A tall map also has floating controls and hints to clear. */
+const VERTICAL_MARGIN_FRACTION = 0.18;
 const MIN_FIT_SIZE = 60;
 
 /** The width and height of the whole world in screen points. */
@@ -79,9 +81,11 @@ export function zoomCamera(camera: Camera, scale: number, focus: PlanePoint, vie
 
 /** The size of the area into which coordinates are fitted. */
 export function getFitSize({ width, height, insets }: Viewport): { width: number; height: number } {
+  const visibleHeight = height - insets.top - insets.bottom;
+  const verticalMargin = Math.max(FIT_MARGIN, visibleHeight * VERTICAL_MARGIN_FRACTION);
   return {
     width: Math.max(MIN_FIT_SIZE, width - 2 * FIT_MARGIN),
-    height: Math.max(MIN_FIT_SIZE, height - insets.top - insets.bottom - 2 * FIT_MARGIN),
+    height: Math.max(MIN_FIT_SIZE, visibleHeight - 2 * verticalMargin),
   };
 }
 

@@ -15,6 +15,7 @@ import type { MapHandle } from '../../device/map/mapAdapter.ts';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.tsx';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useWalkEditorStore } from '../../stores/walkEditorStore.ts';
+import { MapHint, MapHintStack } from './MapHint.tsx';
 import { CenterPin } from './picker/CenterPin.tsx';
 import { MeetingPointForm } from './picker/MeetingPointForm.tsx';
 import { createPin, createPinAtPlace, movePin, type Pin } from './picker/pinState.ts';
@@ -95,6 +96,11 @@ export function MeetingPointPickerScreen({ navigation }: ScreenProps<'MeetingPoi
             onPanEnd={movePinTo}
           />
           <CenterPin insets={insets} isLifted={isPanning} />
+          {!changedPin && !isPanning && (
+            <MapHintStack>
+              <MapHint icon="move" color="primaryTint" message="Drag the map to move the pin" />
+            </MapHintStack>
+          )}
           <MapControlRow panelHeight={panelHeight}>
             <IconButton
               icon="locate"

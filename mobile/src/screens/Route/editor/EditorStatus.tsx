@@ -54,7 +54,7 @@ export function EditorStatus({
         <MapHint
           icon={isOffline ? 'cloud-offline' : 'alert-circle'}
           color="warning"
-          message={`${isOffline ? 'You’re offline' : 'The paths didn’t load'}. Your points are kept.`}
+          message={`${isOffline ? 'You’re offline' : 'Paths didn’t load'}. Your points are kept.`}
           action={{ label: 'Retry', onPress: onRetry }}
         />
       )}

@@ -31,7 +31,7 @@ export function WaypointPanel({ waypoint, stopNumber, distanceM, dispatch }: Way
   const { id, coordinate, stopName } = waypoint;
   const { data: lookup } = useAddressLookup(toPoint(coordinate));
   const street = lookup ? getStreet(lookup) : null;
-  const suggestedName = lookup?.placeName ?? street;
+  const suggestedName = lookup?.placeName ?? null;
   const nameError = stopNumber === null ? undefined : stopNameSchema.safeParse(stopName).error?.issues[0].message;
 
   function setStopName(name: string): void {

@@ -10,23 +10,29 @@ import { TextField } from '../../../components/TextField.tsx';
 import { spacing } from '../../../config/theme.ts';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue.ts';
 import { PinLabelSheet } from './PinLabelSheet.tsx';
-import { createPin, getPinLabel, type Pin, type PinLabel } from './pinState.ts';
+import { editPinLabel, getPinLabel, type Pin, type PinLabel } from './pinState.ts';
 
-const MAX_LARGE_TITLE_LENGTH = 18;
+/** The title is set large only where the screen has this much width for each of its characters. */
+const MIN_WIDTH_PER_LARGE_CHARACTER = 18;
+
+/** Without a name, the first part of the address is the title. */
+function formatPinLabel(label: PinLabel | null): { title: string; subtitle: string } {
+  if (!label) return { title: 'Dropped pin', subtitle: 'The address didn’t load.' };
+  const parts = [label.name.trim(), ...label.address.split(', ')].filter(Boolean);
+  const [title = 'Dropped pin', ...otherParts] = Array.from(new Set(parts));
+  return { title, subtitle: otherParts.join(', ') || 'Add a name to help people find it.' };
+}
 
 function PinSummary({ label }: { label: PinLabel | null }): ReactElement {
-  const [title = 'Dropped pin', ...details] = label
-    ? new Set([label.name, ...label.address.split(', ')].filter(Boolean))
-    : [];
+  const { title, subtitle } = formatPinLabel(label);
+  const isTitleLarge = useWindowDimensions().width / title.length >= MIN_WIDTH_PER_LARGE_CHARACTER;
   return (
     <View style={styles.summary}>
-      <AppText role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'} numberOfLines={1}>
+      <AppText role="heading" variant={isTitleLarge ? 'title' : 'heading'} numberOfLines={1}>
         {title}
       </AppText>
       <AppText variant="label" weight="regular" color="secondaryText" numberOfLines={1}>
-        {label
-          ? [details.join(', '), 'drag the map to adjust'].filter(Boolean).join(' · ')
-          : 'The address didn’t load.'}
+        {subtitle}
       </AppText>
     </View>
   );
@@ -79,7 +85,7 @@ export function MeetingPointForm({
         {!label && lookup.isError && (
           <IconButton icon="refresh" label="Retry the address" color="warning" onPress={() => void lookup.refetch()} />
         )}
-        <IconButton icon="pencil" label="Edit name and address" onPress={() => setIsEditingLabel(true)} />
+        <IconButton icon="create-outline" label="Edit name and address" onPress={() => setIsEditingLabel(true)} />
       </View>
       <TextField
         label="How will people find you?"
@@ -99,7 +105,7 @@ export function MeetingPointForm({
       {isEditingLabel && (
         <PinLabelSheet
           initialLabel={label}
-          onChange={(changedLabel) => onPinChange(createPin(pin.point, changedLabel))}
+          onChange={(changedLabel) => onPinChange(editPinLabel(pin, label, changedLabel))}
           onClose={() => setIsEditingLabel(false)}
         />
       )}

@@ -32,7 +32,7 @@ const CATEGORY_ICONS: Record<PlaceCategory, IconName> = {
 };
 
 /** Ends in the middle of a row, which shows that the list scrolls. */
-const MAX_LIST_HEIGHT = 262;
+const MAX_LIST_HEIGHT = 268;
 const TILE_SIZE = 36;
 /** The search needs an origin even before the map has a position; distances from this one are not shown. */
 const FALLBACK_ORIGIN = { lat: 0, lng: 0 };
@@ -63,7 +63,7 @@ function PlaceRow({ place, searchText, hasDistance, onPress }: PlaceRowProps): R
           ))}
         </AppText>
         <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-          {place.address}
+          {place.address.replace(`${place.name}, `, '')}
         </AppText>
       </View>
       {hasDistance && (
