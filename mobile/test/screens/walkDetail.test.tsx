@@ -216,6 +216,18 @@ describe('Attendees', () => {
     expect(await screen.findByText('1 of 2 checked in')).toBeOnTheScreen();
   });
 
+  it('finds a person among 100 by a name without its accents', async () => {
+    const displayNames = [...Array(98).fill('Anna Berg'), 'Zoë Sjöberg'];
+    const members = await Promise.all(displayNames.map((displayName) => createTestUser(backend, { displayName })));
+    const { host, walk } = await createLiveWalk(backend, { capacity: 100, members });
+    await openWalk(walk, host, 'Attendees');
+
+    await enterText('Search by name', 'sjoberg');
+
+    expect(await screen.findByLabelText('Check in Zoë Sjöberg')).toBeOnTheScreen();
+    expect(screen.queryByText('Anna Berg')).toBeNull();
+  });
+
   it('reverts a check-in that fails', async () => {
     await openAsHost(createLiveWalk, 'confirmed');
     await screen.findByText('Camille Roy');

@@ -11,7 +11,7 @@ import { Touchable } from '../Touchable.tsx';
 import { CoverScrim } from './CoverScrim.tsx';
 import { WalkCover } from './WalkCover.tsx';
 
-const OUTLINE_INSETS = { top: 16, right: 64, bottom: '52%', left: '40%' } as const;
+const OUTLINE_INSETS = { top: 16, right: 64, bottom: '58%', left: '40%' } as const;
 
 interface LiveWalkCardProps {
   walk: WalkSummary;
@@ -41,11 +41,13 @@ export function LiveWalkCard({ walk, subtitle, action, children }: LiveWalkCardP
         <LiveBadge label="Live now" />
         {walk.unreadMessageCount > 0 && <CountBadge count={walk.unreadMessageCount} icon="chatbubble" />}
       </View>
+      <View style={styles.titleRow}>
+        <AppText variant="heading" weight="extrabold" numberOfLines={2} style={styles.title}>
+          {walk.title}
+        </AppText>
+      </View>
       <View style={styles.footer}>
         <View style={styles.text}>
-          <AppText variant="heading" weight="extrabold" numberOfLines={2} style={styles.title}>
-            {walk.title}
-          </AppText>
           <AppText variant="caption" color="bodyText">
             {subtitle}
           </AppText>
@@ -58,7 +60,7 @@ export function LiveWalkCard({ walk, subtitle, action, children }: LiveWalkCardP
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 180, justifyContent: 'space-between', borderColor: applyOpacity(colors.highlight, 0.4) },
+  card: { minHeight: 184, borderColor: applyOpacity(colors.highlight, 0.4) },
   cover: { flex: 1 },
   badges: {
     flexDirection: 'row',
@@ -68,7 +70,15 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xxl,
     pointerEvents: 'none',
   },
-  footer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, padding: 14, pointerEvents: 'box-none' },
+  titleRow: { marginTop: 'auto', paddingHorizontal: 14, pointerEvents: 'none' },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 14,
+    paddingTop: spacing.xs,
+    pointerEvents: 'box-none',
+  },
   text: { flex: 1, gap: 2, pointerEvents: 'none' },
   title: { fontSize: 20, letterSpacing: -0.5 },
 });

@@ -56,7 +56,7 @@ export function CheckInSummary({ attendees, isLive }: { attendees: Attendee[]; i
           <AppText variant="title" style={styles.count}>
             {checkedInCount} of {attendees.length}{' '}
             <AppText variant="title" weight="bold" style={styles.countLabel}>
-              checked in
+              checked&nbsp;in
             </AppText>
           </AppText>
           {isLive && <LiveBadge />}

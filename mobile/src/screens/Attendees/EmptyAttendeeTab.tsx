@@ -25,7 +25,7 @@ export function EmptyAttendeeTab({ walk, isWaitlist, isUpcoming }: EmptyAttendee
     return <EmptyState picture="mail-open" title="No open requests" message="This walk isn’t taking requests." />;
   }
   return (
-    <EmptyState picture="mail-open" title="No open requests" message="We’ll tell you when someone asks for a spot.">
+    <EmptyState picture="mail-open" title="No open requests" message="We’ll tell you when someone asks.">
       <Button label="Share this walk" icon="share-outline" variant="tinted" onPress={() => shareWalk(walk)} />
     </EmptyState>
   );

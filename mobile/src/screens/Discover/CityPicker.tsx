@@ -1,6 +1,6 @@
 import type { City } from '@sidelight/contracts';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useCitySearch } from '../../api/geo.ts';
 import { getErrorMessage } from '../../api/requestError.ts';
@@ -15,6 +15,7 @@ import { useBottomPadding } from '../../hooks/useBottomPadding.ts';
 import { selectCity, useDiscoverStore } from '../../stores/discoverStore.ts';
 import { CityList } from './CityList.tsx';
 import { DeviceLocationRow } from './DeviceLocationRow.tsx';
+import { DiscoverIllustration } from './DiscoverIllustration.tsx';
 
 interface CityPickerProps {
   autoFocus?: boolean;
@@ -57,13 +58,16 @@ export function CityPicker({ autoFocus, onSelect, children }: CityPickerProps): 
         )}
         {!isSearching && recentCities.length > 0 && (
           <>
-            <AppText role="heading" variant="overline" color="secondaryText" style={styles.sectionStart}>
+            <AppText role="heading" variant="overline" color="secondaryText" style={styles.recentHeading}>
               Recent
             </AppText>
             <CityList cities={recentCities} onSelect={handleSelect} />
           </>
         )}
-        <AppText variant="caption" weight="regular" color="secondaryText" isCentered style={styles.sectionStart}>
+        <View style={styles.remainingSpace}>
+          {!isSearching && recentCities.length === 0 && <DiscoverIllustration />}
+        </View>
+        <AppText variant="caption" weight="regular" color="secondaryText" isCentered>
           Cities from GeoNames, CC BY 4.0
         </AppText>
       </ScrollView>
@@ -107,7 +111,8 @@ function CityResults({ searchText, onSelect }: { searchText: string; onSelect: (
 
 const styles = StyleSheet.create({
   picker: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   field: { minHeight: sizes.field, borderRadius: radii.field },
-  sectionStart: { marginTop: spacing.sm },
+  remainingSpace: { flexGrow: 1, justifyContent: 'center' },
+  recentHeading: { marginTop: spacing.sm },
 });

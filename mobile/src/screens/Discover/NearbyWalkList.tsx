@@ -1,8 +1,6 @@
 import { SEARCH_RADII_KM, type NearbyWalk, type Point } from '@sidelight/contracts';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import emptyIllustration from '../../../assets/discover-empty.png';
+import { StyleSheet, View } from 'react-native';
 import { getPagedItems } from '../../api/pagedQuery.ts';
 import { useNearbyWalks } from '../../api/walkLists.ts';
 import { Button } from '../../components/Button.tsx';
@@ -17,11 +15,10 @@ import { useAppNavigation } from '../../navigation/routes.ts';
 import { selectRadius, useDiscoverStore } from '../../stores/discoverStore.ts';
 import { useCurrentUser } from '../../stores/sessionStore.ts';
 import { DayHeading, isSameWalkDay } from './DayHeading.tsx';
+import { DiscoverIllustration } from './DiscoverIllustration.tsx';
 import { DiscoverSkeleton } from './DiscoverSkeleton.tsx';
 import { RadiusFilter } from './RadiusFilter.tsx';
 import { WalkCard } from './WalkCard.tsx';
-
-const MAX_ILLUSTRATION_HEIGHT = 216;
 
 export function NearbyWalkList({ area }: { area: Point }): ReactElement {
   const { radiusKm, city } = useDiscoverStore();
@@ -55,11 +52,10 @@ export function NearbyWalkList({ area }: { area: Point }): ReactElement {
 
 function NoNearbyWalks({ radiusKm }: { radiusKm: number }): ReactElement {
   const navigation = useAppNavigation();
-  const height = Math.min(MAX_ILLUSTRATION_HEIGHT, useWindowDimensions().height * 0.26);
   const widerRadiusKm = SEARCH_RADII_KM.find((optionKm) => optionKm > radiusKm);
   return (
     <EmptyState
-      picture={<Image source={emptyIllustration} accessibilityLabel="" style={[styles.illustration, { height }]} />}
+      picture={<DiscoverIllustration />}
       title="No walks nearby yet — host one"
       message={'Know a street with good light?\nDraw a route and bring people along.'}
     >
@@ -85,5 +81,4 @@ function NoNearbyWalks({ radiusKm }: { radiusKm: number }): ReactElement {
 
 const styles = StyleSheet.create({
   item: { gap: 10, marginBottom: spacing.md },
-  illustration: { aspectRatio: 1.25 },
 });

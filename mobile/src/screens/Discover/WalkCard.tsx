@@ -34,15 +34,17 @@ function getCapacityColor(remainingCapacity: number): ColorName {
 export const WalkCard = memo(function WalkCard({ walk, status, isNearDevice }: WalkCardProps): ReactElement {
   const navigation = useAppNavigation();
   const remainingCapacity = getRemainingCapacity(walk);
+  const hasParticipation = status !== 'open' && status !== 'full';
 
   return (
     <Card isPadded={false} onPress={() => navigation.navigate('WalkDetail', { walkId: walk.id })} style={styles.card}>
       <WalkCover walk={walk} size="full" outlineInsets={OUTLINE_INSETS} style={styles.cover}>
-        <CoverScrim color="surface" height="68%" />
+        <CoverScrim color="surface" height="62%" />
         <View style={styles.coverHeader}>
           <View style={styles.badges}>
             <Badge label={formatStartTime(walk)} isOverlay />
-            <LightBadge kind={walk.lightKind} />
+            {hasParticipation && <Badge {...SPOT_STATUSES[status]} isOverlay />}
+            {!hasParticipation && walk.lightKind !== 'daylight' && <LightBadge kind={walk.lightKind} />}
           </View>
           {walk.coverUrl !== null && (
             <View style={styles.routeTile}>
@@ -50,12 +52,9 @@ export const WalkCard = memo(function WalkCard({ walk, status, isNearDevice }: W
             </View>
           )}
         </View>
-        <View style={styles.coverFooter}>
-          {status !== 'open' && status !== 'full' && <Badge {...SPOT_STATUSES[status]} isOverlay />}
-          <AppText variant="title" numberOfLines={2} style={styles.title}>
-            {walk.title}
-          </AppText>
-        </View>
+        <AppText variant="title" numberOfLines={2} style={styles.title}>
+          {walk.title}
+        </AppText>
       </WalkCover>
       <View style={styles.footer}>
         <Avatar user={walk.host} size={28} />
@@ -81,8 +80,7 @@ const styles = StyleSheet.create({
   coverHeader: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   routeTile: { padding: 6, borderRadius: radii.field, backgroundColor: colors.overlay },
-  coverFooter: { alignItems: 'flex-start', gap: 6, paddingHorizontal: spacing.xs },
-  title: { alignSelf: 'stretch', fontSize: 21, lineHeight: 25 },
+  title: { paddingHorizontal: spacing.xs, fontSize: 21, lineHeight: 25 },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,7 +17,7 @@ function getNoticeContent(walk: Walk, status: SpotStatus): NoticeContent | null 
   const hostName = walk.host.isDeleted ? 'The host' : getFirstName(walk.host.displayName);
   switch (status) {
     case 'draft':
-      return { title: 'Only you can see this', message: 'Publish the walk when it’s ready for people to join.' };
+      return { title: 'Only you can see this', message: 'Publish it when you’re ready.' };
     case 'cancelled':
       return {
         title: 'This walk was cancelled',
@@ -33,7 +33,7 @@ function getNoticeContent(walk: Walk, status: SpotStatus): NoticeContent | null 
     case 'declined':
       return { title: 'Not this time', message: `${hostName} couldn’t offer you a spot on this walk.` };
     case 'closed':
-      return { title: 'This walk has started', message: 'Spots can be requested until a walk sets off.' };
+      return { title: 'This walk has started', message: 'It’s too late to ask for a spot.' };
     case 'unanswered':
       return { title: 'This walk has ended', message: `${hostName} didn’t get to your request in time.` };
     case 'waitlistExpired':

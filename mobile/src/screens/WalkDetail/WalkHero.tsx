@@ -33,7 +33,7 @@ export function WalkHero({ walk, status, now, scrollOffset }: WalkHeroProps): Re
   const { top } = useSafeAreaInsets();
   // A member's cover is lower, so that the map, the chat and the album are visible without scrolling.
   const coverHeight = Math.max(MIN_COVER_HEIGHT, useWindowDimensions().height * (isWalkMember(walk) ? 0.34 : 0.44));
-  const outlineInsets = { top: top + spacing.xl, right: 120, bottom: TEXT_OVERLAP + spacing.lg, left: 72 };
+  const outlineInsets = { top: top + 56, right: 56, bottom: TEXT_OVERLAP + spacing.md, left: 56 };
 
   // On iOS the offset is negative during a pull, and the cover stretches to fill the gap.
   const stretchStyle = useAnimatedStyle(() => {
