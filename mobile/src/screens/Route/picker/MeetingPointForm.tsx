@@ -1,6 +1,6 @@
 import { getFieldErrors, meetingPointSchema, type MeetingPoint } from '@sidelight/contracts';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAddressLookup } from '../../../api/geo.ts';
 import { AppText } from '../../../components/AppText.tsx';
 import { Button } from '../../../components/Button.tsx';
