@@ -33,6 +33,10 @@ export interface LightPreview {
   light: WalkLight | null;
 }
 
+export function isNotableLight(kind: LightKind): boolean {
+  return kind === 'golden_hour' || kind === 'blue_hour';
+}
+
 /** How long `kind` lasts between `startAt` and `endAt`. */
 export function getLightDurationMs(periods: LightPeriod[], kind: LightKind, startAt: Date, endAt: Date): number {
   let durationMs = 0;

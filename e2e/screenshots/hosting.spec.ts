@@ -30,6 +30,15 @@ test('content', async ({ openApp, backend }) => {
   await captureScreen(page, 'hosting/offline');
 });
 
+test('live walk', async ({ openApp, backend }) => {
+  const page = await openHosting(openApp, { user: await getDemoUser(backend, 'jon') });
+  await page.getByText(/ checked in$/).waitFor();
+  await captureScreen(page, 'hosting/live');
+
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await captureScreen(page, 'hosting/live-small');
+});
+
 test('empty', async ({ openApp, backend }) => {
   const page = await openHosting(openApp, { user: await createTestUser(backend) });
   await page.getByText('Lead your first walk').waitFor();

@@ -4,8 +4,6 @@ import { createStraightRoute } from '../../backend/test/support/fakeGeoProvider.
 import { test } from '../support/fixtures.ts';
 import { captureScreen } from '../support/screenCapture.ts';
 
-test.use({ backendOptions: { hasDemoData: true } });
-
 const BERLIN = { lat: 52.52, lng: 13.405 };
 const TROMSO = { lat: 69.6492, lng: 18.9553 };
 const NARROW_VIEWPORT = { width: 320, height: 844 };

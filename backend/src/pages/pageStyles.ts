@@ -1,5 +1,7 @@
 /** The app's design tokens, for the public pages. */
 export const PAGE_STYLES = `
+  @font-face { font-family: Inter; font-weight: 400; font-display: swap; src: url(/fonts/inter-latin-400.woff2); }
+  @font-face { font-family: Inter; font-weight: 700; font-display: swap; src: url(/fonts/inter-latin-700.woff2); }
   :root {
     color-scheme: dark;
     --background: #0F1115; --surface: #17191F; --surface-raised: #23252F; --border: #FFFFFF14;
@@ -13,15 +15,15 @@ export const PAGE_STYLES = `
     font: 15px/22px Inter, system-ui, -apple-system, Roboto, Helvetica, Arial, sans-serif;
   }
   header { display: flex; align-items: center; justify-content: center; gap: 6px; }
-  header { font-size: 26px; font-weight: 800; letter-spacing: -1.1px; }
+  header { font-size: 26px; font-weight: 700; letter-spacing: -1.1px; }
   main { display: grid; grid-template-columns: minmax(0, 1fr); gap: 16px; }
-  h1 { font-size: 27px; line-height: 32px; font-weight: 800; letter-spacing: -0.8px; }
+  h1 { font-size: clamp(22px, 7vw, 30px); line-height: 1.18; letter-spacing: -0.8px; }
   h2 { font-size: 18px; line-height: 24px; letter-spacing: -0.3px; }
   p, ol { color: var(--secondary-text); }
   ol { display: grid; gap: 4px; padding-left: 20px; }
-  strong { color: #FFF; font-weight: 600; }
-  a { color: var(--primary-tint); font-weight: 600; }
-  .centered { text-align: center; }
+  strong { color: #FFF; }
+  a { color: var(--primary-tint); font-weight: 700; }
+  .centered { text-align: center; text-wrap: balance; }
   .card { overflow: hidden; border: 1px solid var(--border); border-radius: 28px; background: var(--surface); }
   .content { position: relative; display: grid; gap: 12px; padding: 20px; }
   .cover { position: relative; margin-bottom: -48px; aspect-ratio: 5 / 4; }

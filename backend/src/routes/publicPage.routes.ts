@@ -1,8 +1,10 @@
+import { join } from 'node:path';
 import { idSchema } from '@sidelight/contracts';
-import { Router } from 'express';
+import express, { Router } from 'express';
 import type { ServiceContext } from '../context.ts';
 import { renderAccountDeletionPage } from '../pages/accountDeletion.page.ts';
 import { renderWalkNotFoundPage, renderWalkPage } from '../pages/walk.page.ts';
+import { DATA_DIRECTORY } from '../paths.ts';
 import { findPublicWalk } from '../services/publicWalk.service.ts';
 
 export function createPublicPageRoutes(context: ServiceContext): Router {
@@ -18,6 +20,8 @@ export function createPublicPageRoutes(context: ServiceContext): Router {
   router.get('/delete-account', (_request, response) => {
     response.send(renderAccountDeletionPage(context.settings.moderationEmail));
   });
+
+  router.use('/fonts', express.static(join(DATA_DIRECTORY, 'fonts')));
 
   return router;
 }

@@ -3,6 +3,7 @@ import {
   getLightDurationMs,
   getTimeWindowError,
   HOUR_MS,
+  isNotableLight,
   MINUTE_MS,
   type LightKind,
   type LightPeriod,
@@ -70,7 +71,7 @@ export function getWalkLightKind(walk: LightInput): LightKind | null {
     .map(({ kind }) => ({ kind, durationMs: getLightDurationMs(periods, kind, walk.startAt, walk.endAt) }))
     .sort((first, second) => second.durationMs - first.durationMs);
   const notableLight = durations.find(
-    ({ kind, durationMs }) => (kind === 'golden_hour' || kind === 'blue_hour') && durationMs >= MIN_NOTABLE_DURATION_MS,
+    ({ kind, durationMs }) => isNotableLight(kind) && durationMs >= MIN_NOTABLE_DURATION_MS,
   );
   return (notableLight ?? durations[0]).kind;
 }

@@ -27,6 +27,17 @@ it('shows the number of open requests on a published walk', async () => {
   expect(await screen.findByText('1 request')).toBeOnTheScreen();
 });
 
+it('shows a walk in its own time zone when the phone is in another', async () => {
+  const { host } = await createPublishedWalk(backend, {
+    startAt: new Date('2036-06-11T23:30Z'),
+    timeZone: 'America/Toronto',
+  });
+
+  await openHosting(host);
+
+  expect(await screen.findByText('11 Jun 2036 · 19:30 – 21:30 Toronto time')).toBeOnTheScreen();
+});
+
 it('lists a cancelled walk under Ended', async () => {
   const { host } = await createPublishedWalk(backend, { status: 'cancelled' });
 

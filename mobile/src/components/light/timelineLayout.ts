@@ -1,4 +1,11 @@
-import { MINUTE_MS, type LightKind, type LightPeriod, type SunEvent, type WalkLight } from '@sidelight/contracts';
+import {
+  isNotableLight,
+  MINUTE_MS,
+  type LightKind,
+  type LightPeriod,
+  type SunEvent,
+  type WalkLight,
+} from '@sidelight/contracts';
 import { colors, type ColorName } from '../../config/theme.ts';
 import { formatTime } from '../../utils/timeFormat.ts';
 import { LIGHT_APPEARANCES, POLAR_SEASON_APPEARANCES, SUN_EVENT_APPEARANCES } from './lightAppearance.ts';
@@ -58,19 +65,20 @@ export function getGradientStops(light: WalkLight): GradientStop[] {
   return stops.sort((first, second) => first.position - second.position);
 }
 
-/** The initial light, the sun event, and the changes of light nearest to that event, ordered by position. */
+/** The initial light, the sun event and the most notable changes of light, ordered by position. */
 export function getTimelineLabels(light: WalkLight): TimelineLabel[] {
   const [initialLabel, ...transitionLabels] = light.periods.map((period, index) => ({
     ...LIGHT_APPEARANCES[period.kind],
     position: getTimelinePosition(light, period.startAt),
     detail: index === 0 ? null : formatTime(period.startAt, period.startUtcOffsetMinutes),
+    priority: isNotableLight(period.kind) ? 1 : 0,
   }));
   const sunLabel = getSunLabel(light);
   const getDistanceToSun = ({ position }: TimelineLabel): number => Math.abs(position - sunLabel.position);
-  const nearestLabels = transitionLabels
-    .sort((first, second) => getDistanceToSun(first) - getDistanceToSun(second))
+  const notableLabels = transitionLabels
+    .sort((first, second) => second.priority - first.priority || getDistanceToSun(first) - getDistanceToSun(second))
     .slice(0, MAX_TRANSITION_LABEL_COUNT);
-  return [initialLabel, ...nearestLabels, sunLabel].sort((first, second) => first.position - second.position);
+  return [initialLabel, ...notableLabels, sunLabel].sort((first, second) => first.position - second.position);
 }
 
 /** The part of `period` that has its pure colour. It excludes the time in which the sun crosses the horizon. */

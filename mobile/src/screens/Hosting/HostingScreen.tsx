@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen.tsx';
 import { TabHeader } from '../../components/ScreenHeader.tsx';
 import { radii, spacing } from '../../config/theme.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus.ts';
 import { useRefreshControl } from '../../hooks/useRefreshControl.tsx';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { HostedLiveWalkCard } from './HostedLiveWalkCard.tsx';
@@ -25,6 +26,7 @@ export function HostingScreen(): ReactElement {
   const query = useHostedWalks();
   const now = useCurrentTime();
   const refreshControl = useRefreshControl(query.refetch);
+  useRefetchOnFocus(query.refetch);
 
   function openNewWalk(): void {
     navigation.navigate('WalkEditor', {});

@@ -44,7 +44,7 @@ export function CoverField({
 
   return (
     <View style={styles.field}>
-      {imageUri === undefined && !isLocked && (
+      {imageUri === undefined && (
         <Touchable
           aria-label="Add a cover photo"
           onPress={() => void pickCover()}
@@ -82,7 +82,7 @@ export function CoverField({
       {error !== undefined && (
         <View style={styles.failure}>
           <View style={styles.failureText}>
-            <FieldError message="Everything is saved but the cover." hint={error} />
+            <FieldError message="The cover wasn’t saved." hint={error} />
           </View>
           <Button label="Retry" icon="refresh" variant="tinted" size="small" onPress={onRetry} />
         </View>

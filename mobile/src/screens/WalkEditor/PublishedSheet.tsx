@@ -7,7 +7,7 @@ import { Button } from '../../components/Button.tsx';
 import { Sheet } from '../../components/Sheet.tsx';
 import { CoverScrim } from '../../components/walk/CoverScrim.tsx';
 import { WalkCover } from '../../components/walk/WalkCover.tsx';
-import { radii, spacing } from '../../config/theme.ts';
+import { colors, radii, spacing } from '../../config/theme.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import { formatTimeWindow, formatWalkDay } from '../../utils/timeFormat.ts';
 import { shareWalk } from '../Hosting/shareWalk.ts';
@@ -70,6 +70,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     padding: 14,
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
   },
   text: { gap: 6, marginVertical: spacing.xs },
   actions: { gap: spacing.sm },

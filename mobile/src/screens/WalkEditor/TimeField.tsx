@@ -20,15 +20,13 @@ const TIME_FIELDS = ['startAt', 'endAt'] as const;
 const LABELS = { startAt: 'Start', endAt: 'End' };
 const SUGGESTED_START_TIME = '10:00';
 
-export function TimeField({ formState }: { formState: WalkFormState }): ReactElement {
+export function TimeField({ formState, hasHints }: { formState: WalkFormState; hasHints: boolean }): ReactElement {
   const { form, preview, errors, lockReasons, changeForm } = formState;
   const [openField, setOpenField] = useState<keyof typeof LABELS | null>(null);
   const now = useCurrentTime();
   const { DateTimePicker } = getDevice();
   const durationMinutes = getTimeWindowMinutes(form);
   const suggestedStart = `${formatDate(new Date(now.getTime() + DAY_MS), 'yyyy-MM-dd')}T${SUGGESTED_START_TIME}`;
-  // When the title is locked too, the notice at the top of the form gives the reason.
-  const lockHint = lockReasons.title === undefined ? lockReasons.startAt : undefined;
 
   function confirmTime(value: LocalTime): void {
     changeForm(openField === 'startAt' ? moveTimeWindow(form, value) : { endAt: value });
@@ -43,13 +41,15 @@ export function TimeField({ formState }: { formState: WalkFormState }): ReactEle
       }
       error={errors.startAt ?? errors.endAt}
       hint={
-        <>
-          {preview && <LightHints preview={preview} />}
-          {form.startAt !== null && !form.meetingPoint && (
-            <FieldHint icon="sunny-outline">Set the meeting point to see the light.</FieldHint>
-          )}
-          {lockHint !== undefined && <FieldHint icon="lock-closed">{lockHint}</FieldHint>}
-        </>
+        hasHints && (
+          <>
+            {preview && <LightHints preview={preview} />}
+            {form.startAt !== null && !form.meetingPoint && (
+              <FieldHint icon="sunny-outline">Set the meeting point to see the light.</FieldHint>
+            )}
+            {lockReasons.startAt !== undefined && <FieldHint icon="lock-closed">{lockReasons.startAt}</FieldHint>}
+          </>
+        )
       }
     >
       <View style={styles.tiles}>
@@ -89,8 +89,10 @@ interface TimeTileProps {
 function TimeTile({ label, value, now, isInvalid, isLocked, onPress }: TimeTileProps): ReactElement {
   const wallClock = value === null ? null : parseLocalTime(value);
   const datePattern = wallClock?.getUTCFullYear() === now.getFullYear() ? 'EEE d MMM' : 'EEE d MMM yyyy';
-  const time = wallClock ? formatTime(wallClock, 0) : '––:––';
+  const time = wallClock ? formatTime(wallClock, 0) : 'Not set';
+  const [digits, dayPeriod] = time.split(/(?=\s[AP]M$)/);
   const date = wallClock ? formatDate(wallClock, datePattern, 0) : 'Pick a time';
+  const timeColor = wallClock && !isLocked ? 'text' : 'secondaryText';
 
   return (
     <Touchable
@@ -105,8 +107,11 @@ function TimeTile({ label, value, now, isInvalid, isLocked, onPress }: TimeTileP
         </AppText>
         <Icon name={isLocked ? 'lock-closed' : 'chevron-down'} size={16} color="secondaryText" />
       </View>
-      <AppText variant="title" color={wallClock && !isLocked ? 'text' : 'secondaryText'}>
-        {time}
+      <AppText variant="title" color={timeColor}>
+        {digits}
+        <AppText variant="label" weight="bold" color={timeColor}>
+          {dayPeriod}
+        </AppText>
       </AppText>
       <AppText variant="caption" color={wallClock ? 'text' : 'primaryTint'}>
         {date}

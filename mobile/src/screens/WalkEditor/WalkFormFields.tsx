@@ -42,6 +42,8 @@ export function WalkFormFields({
   const [fieldViews] = useState(() => new Map<EditableWalkField, View | null>());
   const openMapScreen = useMapScreens(form, changeForm);
   const confirmedCount = walk?.confirmedCount ?? 1;
+  const hasEnded = 'title' in lockReasons;
+  const hasCoverField = !('cover' in lockReasons) || walk?.coverUrl !== null;
 
   useImperativeHandle(ref, () => ({
     scrollToFirstError(fieldErrors) {
@@ -65,20 +67,20 @@ export function WalkFormFields({
       keyboardShouldPersistTaps="handled"
     >
       <View ref={contentRef} collapsable={false} style={[styles.content, isSaving && styles.saving]}>
-        {lockReasons.title !== undefined && (
-          <Notice icon="lock-closed" color="secondaryText" title="Ended" message={lockReasons.title} />
+        {hasEnded && <Notice icon="lock-closed" color="secondaryText" title="Ended" message={lockReasons.title} />}
+        {hasCoverField && (
+          <View ref={registerFields('cover')} collapsable={false}>
+            <CoverField
+              coverUrl={walk?.coverUrl ?? null}
+              coverChange={formState.coverChange}
+              error={errors.cover}
+              isLocked={'cover' in lockReasons}
+              isSaving={isSaving}
+              onChange={formState.changeCover}
+              onRetry={onRetry}
+            />
+          </View>
         )}
-        <View ref={registerFields('cover')} collapsable={false}>
-          <CoverField
-            coverUrl={walk?.coverUrl ?? null}
-            coverChange={formState.coverChange}
-            error={errors.cover}
-            isLocked={'cover' in lockReasons}
-            isSaving={isSaving}
-            onChange={formState.changeCover}
-            onRetry={onRetry}
-          />
-        </View>
         <View ref={registerFields('title')} collapsable={false}>
           <TextField
             label="Title"
@@ -95,7 +97,7 @@ export function WalkFormFields({
         <View ref={registerFields('description')} collapsable={false}>
           <TextField
             label="Description"
-            placeholder="What you’ll shoot, the pace, and what to bring"
+            placeholder="What you’ll shoot and what to bring"
             icon={'description' in lockReasons ? 'lock-closed' : undefined}
             value={form.description}
             lengthLimit={MAX_DESCRIPTION_LENGTH}
@@ -106,7 +108,7 @@ export function WalkFormFields({
           />
         </View>
         <View ref={registerFields('startAt', 'endAt')} collapsable={false}>
-          <TimeField formState={formState} />
+          <TimeField formState={formState} hasHints={!hasEnded} />
         </View>
         <View ref={registerFields('capacity')} collapsable={false}>
           <CapacityField
@@ -132,7 +134,7 @@ export function WalkFormFields({
             error={errors.route}
             onPress={() => openMapScreen(form.meetingPoint ? 'RouteEditor' : 'MeetingPointPicker')}
           />
-          {confirmedCount > 1 && !('meetingPoint' in lockReasons) && (
+          {confirmedCount > 1 && !hasEnded && (
             <FieldHint icon="notifications">
               If you change the meeting point or route, we tell everyone with a spot.
             </FieldHint>
