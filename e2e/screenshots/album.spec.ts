@@ -109,7 +109,11 @@ test('photo view', async ({ openApp, backend }) => {
   await captureScreen(page, 'album/comments-failed');
 
   await page.unrouteAll();
+  const heldRoute = new Promise((resolve) => page.route('**/comments', resolve, { times: 1 }));
   await pressButton(page, 'Retry');
+  await captureScreen(page, 'album/comments-loading');
+
+  await (await heldRoute).continue();
   await page.getByText('Ten minutes crouched').waitFor();
   await captureScreen(page, 'album/photo');
 

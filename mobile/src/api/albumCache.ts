@@ -13,7 +13,7 @@ const PHOTO_LISTS_KEY: QueryKey = ['albumPhotos'];
 
 // Photo View mounts with the list that the grid has already loaded.
 queryClient.setQueryDefaults(PHOTO_LISTS_KEY, {
-  refetchOnMount: ({ state }) => (state.data as PhotoListData).pages.length === 1,
+  refetchOnMount: ({ state }) => state.isInvalidated || (state.data as PhotoListData).pages.length === 1,
 });
 
 export function getAlbumSummaryKey(walkId: string): QueryKey {

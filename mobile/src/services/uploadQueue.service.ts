@@ -49,7 +49,9 @@ async function sendUpload(upload: PhotoUpload, signal: AbortSignal): Promise<voi
     removeUpload(upload);
     void invalidateAlbumSummary(walkId);
   } catch (error) {
-    if (!signal.aborted) reportFailure(upload, getErrorMessage(error));
+    // The album removes an upload as soon as it lists the photo, which can be before the response arrives.
+    const isPending = !signal.aborted && useUploadStore.getState().uploads.includes(upload);
+    if (isPending) reportFailure(upload, getErrorMessage(error));
   }
 }
 

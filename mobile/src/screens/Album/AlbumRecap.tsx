@@ -1,18 +1,25 @@
 import type { PublishedWalk, WalkPhase } from '@sidelight/contracts';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText.tsx';
 import { CoverScrim } from '../../components/walk/CoverScrim.tsx';
 import { WalkCover } from '../../components/walk/WalkCover.tsx';
-import { spacing, type ColorName } from '../../config/theme.ts';
+import { applyOpacity, colors, spacing, type ColorName } from '../../config/theme.ts';
 import { formatKilometers } from '../../utils/numberFormat.ts';
 import { formatRecapDate } from './albumFormat.ts';
-import { useCoverHeight } from './gridLayout.ts';
+import { TOP_BAR_HEIGHT, useCoverHeight } from './gridLayout.ts';
 
 /** The cover continues this far behind the text. */
 const COVER_OVERLAP = 68;
 const MAX_DISPLAY_TITLE_LENGTH = 32;
+
+const TOP_SCRIM_COLORS = [
+  applyOpacity(colors.background, 0.85),
+  applyOpacity(colors.background, 0.6),
+  applyOpacity(colors.background, 0),
+] as const;
 
 const PHASE_LABELS: Record<WalkPhase, { text: string; color: ColorName }> = {
   draft: { text: 'Draft', color: 'bodyText' },
@@ -33,6 +40,8 @@ export function AlbumRecap({ walk, phase, photoCount, now }: AlbumRecapProps): R
   const { top } = useSafeAreaInsets();
   const coverHeight = useCoverHeight();
   const { text, color } = PHASE_LABELS[phase];
+  // A photo can be bright behind the top bar's title. Without one, the scrim ends above the route's outline.
+  const topScrimHeight = top + (walk.coverUrl === null ? spacing.lg : TOP_BAR_HEIGHT + 2 * spacing.xl);
 
   return (
     <View style={[styles.recap, { paddingTop: coverHeight }]}>
@@ -47,6 +56,7 @@ export function AlbumRecap({ walk, phase, photoCount, now }: AlbumRecapProps): R
         }}
         style={[styles.cover, { height: coverHeight + COVER_OVERLAP }]}
       >
+        <LinearGradient colors={TOP_SCRIM_COLORS} style={{ height: topScrimHeight }} />
         <CoverScrim color="background" height={COVER_OVERLAP * 2.2} />
       </WalkCover>
       <AppText variant="overline" color={color}>

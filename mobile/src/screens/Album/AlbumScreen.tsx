@@ -19,6 +19,7 @@ import { AlbumRecap } from './AlbumRecap.tsx';
 import { AlbumSkeleton, GridSkeleton } from './AlbumSkeleton.tsx';
 import { AlbumTopBar } from './AlbumTopBar.tsx';
 import { EmptyAlbum } from './EmptyAlbum.tsx';
+import { FailedUploadMenu } from './FailedUploadMenu.tsx';
 import { COLUMN_COUNT, TILE_GAP, TOP_BAR_HEIGHT, useCoverHeight, useTileSize } from './gridLayout.ts';
 import { PhotographerFilter } from './PhotographerFilter.tsx';
 import { PhotoTile } from './PhotoTile.tsx';
@@ -52,6 +53,7 @@ function AlbumContent({ walk }: { walk: PublishedWalk }): ReactElement {
   const uploads = useAlbumUploads(walk.id, photos);
   const tiles = useMemo(() => [...uploads, ...photos], [uploads, photos]);
   const hasTiles = tiles.length > 0;
+  const [menuClientId, setMenuClientId] = useState<string | null>(null);
 
   const listRef = useRef<FlatList<PhotoUpload | Photo>>(null);
   const refreshControl = useRefreshControl((options) =>
@@ -86,7 +88,7 @@ function AlbumContent({ walk }: { walk: PublishedWalk }): ReactElement {
           'id' in item ? (
             <PhotoTile photo={item} size={tileSize} photographerId={photographerId} />
           ) : (
-            <UploadTile upload={item} size={tileSize} />
+            <UploadTile upload={item} size={tileSize} onOpenMenu={() => setMenuClientId(item.clientId)} />
           )
         }
         ListHeaderComponent={
@@ -123,6 +125,7 @@ function AlbumContent({ walk }: { walk: PublishedWalk }): ReactElement {
           onHeightChange={setFooterHeight}
         />
       )}
+      <FailedUploadMenu uploads={uploads} clientId={menuClientId} onClose={() => setMenuClientId(null)} />
     </View>
   );
 }

@@ -1,18 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText.tsx';
 import { BackButton } from '../../components/ScreenHeader.tsx';
-import { applyOpacity, colors, spacing } from '../../config/theme.ts';
+import { colors, spacing } from '../../config/theme.ts';
 import { TOP_BAR_HEIGHT } from './gridLayout.ts';
-
-const SCRIM_COLORS = [
-  applyOpacity(colors.background, 0.85),
-  applyOpacity(colors.background, 0.6),
-  applyOpacity(colors.background, 0),
-] as const;
 
 /** Floats over the cover, and turns opaque once the grid scrolls under it. */
 export function AlbumTopBar({ title, isOpaque }: { title: string; isOpaque: boolean }): ReactElement {
@@ -24,7 +17,6 @@ export function AlbumTopBar({ title, isOpaque }: { title: string; isOpaque: bool
       pointerEvents={isOpaque ? 'auto' : 'box-none'}
       style={[styles.bar, { paddingTop: top, height: top + TOP_BAR_HEIGHT }]}
     >
-      <LinearGradient pointerEvents="none" colors={SCRIM_COLORS} locations={[0, 0.55, 1]} style={styles.scrim} />
       <Animated.View pointerEvents="none" style={[StyleSheet.absoluteFill, styles.background, backgroundStyle]} />
       <BackButton variant="overlay" />
       <AppText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
@@ -47,7 +39,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.xs,
   },
-  scrim: { position: 'absolute', top: 0, right: 0, bottom: -spacing.xxl, left: 0 },
   background: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.background },
   title: { flexShrink: 1 },
 });

@@ -1,54 +1,23 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
 import { Icon } from '../../components/Icon.tsx';
-import { MenuSheet, type MenuItem } from '../../components/MenuSheet.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { applyOpacity, colors, radii, sizes, spacing } from '../../config/theme.ts';
-import {
-  hasUploadFailed,
-  removeUpload,
-  retryUpload,
-  useUploadStore,
-  type PhotoUpload,
-} from '../../stores/uploadStore.ts';
 import { TILE_RADIUS } from './gridLayout.ts';
 
 interface FailedUploadControlsProps {
-  upload: PhotoUpload;
-  errorMessage: string;
+  onRetry: () => void;
+  onOpenMenu: () => void;
 }
 
-function createMenuItems(upload: PhotoUpload, uploads: PhotoUpload[]): MenuItem[] {
-  const failedUploads = uploads.filter((item) => item.walkId === upload.walkId && hasUploadFailed(item));
-  const items: MenuItem[] = [{ icon: 'refresh', label: 'Retry this photo', onPress: () => retryUpload(upload) }];
-  if (failedUploads.length > 1) {
-    items.push({
-      icon: 'images-outline',
-      label: `Retry all ${failedUploads.length}`,
-      onPress: () => failedUploads.forEach(retryUpload),
-    });
-  }
-  items.push({
-    icon: 'close',
-    label: 'Discard upload',
-    description: 'The photo stays in your library',
-    isDestructive: true,
-    onPress: () => removeUpload(upload),
-  });
-  return items;
-}
-
-/** Fills a tile. The area around Retry opens a menu with the cause of the failure. */
-export function FailedUploadControls({ upload, errorMessage }: FailedUploadControlsProps): ReactElement {
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const uploads = useUploadStore((state) => state.uploads);
-
+/** Fills a tile. The whole area around Retry opens the menu. */
+export function FailedUploadControls({ onRetry, onOpenMenu }: FailedUploadControlsProps): ReactElement {
   return (
     <View style={styles.controls}>
       <Touchable
         aria-label="Didn’t upload. Show options"
-        onPress={() => setIsMenuOpen(true)}
+        onPress={onOpenMenu}
         style={[StyleSheet.absoluteFill, styles.menuButton]}
       >
         <View style={styles.menuIcon}>
@@ -58,15 +27,12 @@ export function FailedUploadControls({ upload, errorMessage }: FailedUploadContr
           Didn’t upload
         </AppText>
       </Touchable>
-      <Touchable aria-label="Retry" onPress={() => retryUpload(upload)} style={styles.retryButton}>
+      <Touchable aria-label="Retry" onPress={onRetry} style={styles.retryButton}>
         <Icon name="refresh" size={16} />
         <AppText variant="label" weight="bold" maxFontSizeMultiplier={1.2}>
           Retry
         </AppText>
       </Touchable>
-      {isMenuOpen && (
-        <MenuSheet title={errorMessage} items={createMenuItems(upload, uploads)} onClose={() => setIsMenuOpen(false)} />
-      )}
     </View>
   );
 }

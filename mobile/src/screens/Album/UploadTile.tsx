@@ -5,7 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { AppText } from '../../components/AppText.tsx';
 import { Icon } from '../../components/Icon.tsx';
 import { applyOpacity, colors, spacing } from '../../config/theme.ts';
-import { useUploadProgressStore, type PhotoUpload } from '../../stores/uploadStore.ts';
+import { retryUpload, useUploadProgressStore, type PhotoUpload } from '../../stores/uploadStore.ts';
 import { FailedUploadControls } from './FailedUploadControls.tsx';
 import { TILE_RADIUS } from './gridLayout.ts';
 
@@ -13,7 +13,13 @@ const RING_SIZE = 48;
 const RING = { cx: RING_SIZE / 2, cy: RING_SIZE / 2, r: 22, strokeWidth: 4, fill: 'none' };
 const RING_LENGTH = 2 * Math.PI * RING.r;
 
-export function UploadTile({ upload, size }: { upload: PhotoUpload; size: number }): ReactElement {
+interface UploadTileProps {
+  upload: PhotoUpload;
+  size: number;
+  onOpenMenu: () => void;
+}
+
+export function UploadTile({ upload, size, onOpenMenu }: UploadTileProps): ReactElement {
   return (
     <View style={[styles.tile, { width: size, height: size }]}>
       <Image
@@ -25,7 +31,7 @@ export function UploadTile({ upload, size }: { upload: PhotoUpload; size: number
       {upload.errorMessage === null ? (
         <UploadProgress clientId={upload.clientId} />
       ) : (
-        <FailedUploadControls upload={upload} errorMessage={upload.errorMessage} />
+        <FailedUploadControls onRetry={() => retryUpload(upload)} onOpenMenu={onOpenMenu} />
       )}
     </View>
   );
