@@ -116,7 +116,8 @@ export function formatNotificationText(notification: UserNotification, startText
       const leadTimeMs = Date.parse(walk.startAt) - Date.parse(notification.createdAt);
       return {
         title: leadTimeMs >= MIN_FULL_HOUR_LEAD_TIME_MS ? 'Starts in 1 hour' : 'Starting soon',
-        body: `${walk.title} meets at ${walk.meetingPointLabel} on ${startText}.`,
+        // The title comes last, so that a long one cannot push the place and time out of a banner.
+        body: `Meet at ${walk.meetingPointLabel} on ${startText} for ${walk.title}.`,
       };
     }
     case 'spot_requested':

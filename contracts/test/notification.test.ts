@@ -23,7 +23,7 @@ it.each([
   ['waitlisted', 'You’re on the waitlist', 'We’ll tell you if you get a spot on Harbour light.'],
   ['declined', 'No spot this time', 'Jon couldn’t fit you in on Harbour light.'],
   ['walk_cancelled', 'Walk cancelled', 'Jon called off Harbour light on Fri 11 June at 19:30.'],
-  ['walk_reminder', 'Starts in 1 hour', 'Harbour light meets at Domkyrkan on Fri 11 June at 19:30.'],
+  ['walk_reminder', 'Starts in 1 hour', 'Meet at Domkyrkan on Fri 11 June at 19:30 for Harbour light.'],
   ['spot_requested', 'Jon would like a spot', 'There’s a new request for Harbour light.'],
   ['participant_withdrew', 'Jon can’t make it', 'A spot has opened up on Harbour light.'],
   ['invited', 'Jon invited you', 'Come along to Harbour light on Fri 11 June at 19:30.'],

@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@sidelight/contracts';
-import { createMessage } from '../../backend/test/support/chatFactories.ts';
+import { createMessage, createNumberedMessages } from '../../backend/test/support/chatFactories.ts';
 import {
   createBlock,
   createEndedWalk,
@@ -80,6 +80,20 @@ test('message actions', async ({ openApp, backend }) => {
   await suspendRequests(page, '**/messages/*');
   await pressButton(page, 'Remove');
   await captureScreen(page, 'chat/removal-busy');
+});
+
+test('scrolled back', async ({ openApp, backend }) => {
+  const { walk, maya, jon } = await createConversation(backend);
+  await createNumberedMessages(backend, walk, jon, 12);
+  const page = await openChat(openApp, walk, { user: maya });
+  await getMessageList(page).hover();
+  await page.mouse.wheel(0, -2000);
+  await page.getByLabel('Go to the newest message').waitFor();
+  await captureScreen(page, 'chat/scrolled-back');
+
+  await longPressMessage(page, 'Classic Maya');
+  await pressButton(page, 'Report message');
+  await captureScreen(page, 'chat/report');
 });
 
 test('empty and not allowed', async ({ openApp, backend }) => {

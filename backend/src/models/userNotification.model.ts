@@ -6,7 +6,7 @@ import { toUserSummary, USER_SUMMARY_JSON, type UserSummaryRow } from './userSum
 
 const MAX_EXCERPT_LENGTH = 200;
 
-export interface AddressedNotification {
+interface AddressedNotification {
   userId: string;
   notification: UserNotification;
 }

@@ -95,6 +95,6 @@ it('gives the start in the named time zone of the walk', async () => {
     .poll(() => getPushes(server, member).at(0)?.payload)
     .toMatchObject({
       title: 'Starts in 1 hour',
-      body: 'Harbour light meets at Domkyrkan on Fri 11 June at 19:30 Toronto time.',
+      body: 'Meet at Domkyrkan on Fri 11 June at 19:30 Toronto time for Harbour light.',
     });
 });

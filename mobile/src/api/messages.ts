@@ -49,8 +49,8 @@ async function fetchMessageHistory(walkId: string): Promise<MessageHistory> {
   const page = await fetchMessagePage(walkId, { afterSequenceNumber });
 
   // A message that the socket delivered during the request can be newer than the response.
-  const previousIds = new Set(previousMessages.map(({ id }) => id));
-  const concurrentMessages = getCachedMessages(walkId).filter(({ id }) => !previousIds.has(id));
+  const previousNewest = previousMessages.at(0)?.sequenceNumber ?? 0;
+  const concurrentMessages = getCachedMessages(walkId).filter(({ sequenceNumber }) => sequenceNumber > previousNewest);
   return {
     messages: mergeMessages(page.items, concurrentMessages),
     hasOlderMessages: page.nextCursor !== null || (afterSequenceNumber ?? 0) > 0,

@@ -16,11 +16,11 @@ interface NotificationAppearance {
 }
 
 export const NOTIFICATION_APPEARANCES: Record<NotificationKind, NotificationAppearance> = {
-  confirmed: { icon: 'checkmark', color: 'success', picture: 'walk' },
+  confirmed: { icon: 'checkmark-sharp', color: 'success', picture: 'walk' },
   waitlisted: { icon: 'hourglass', color: 'warning', picture: 'walk' },
   declined: { icon: 'remove', color: 'secondaryText', picture: 'walk' },
   walk_changed: { icon: 'map', color: 'bodyText', picture: 'walk' },
-  walk_cancelled: { icon: 'close', color: 'danger', picture: 'walk' },
+  walk_cancelled: { icon: 'close-sharp', color: 'danger', picture: 'walk' },
   walk_reminder: { icon: 'alarm', color: 'bodyText', picture: 'walk' },
   spot_requested: { icon: 'person-add', color: 'primaryTint', picture: 'actor' },
   participant_withdrew: { icon: 'person-remove', color: 'warning', picture: 'actor' },
@@ -33,6 +33,7 @@ export const NOTIFICATION_APPEARANCES: Record<NotificationKind, NotificationAppe
 /** The notification's text, with the start time in the phone's 12- or 24-hour format. */
 export function getNotificationText(notification: UserNotification): NotificationText {
   const { walk } = notification;
-  const day = formatDate(walk.startAt, 'EEE d MMM', walk.startUtcOffsetMinutes);
+  // Non-breaking spaces keep the date on one line.
+  const day = formatDate(walk.startAt, 'EEE\u00A0d\u00A0MMM', walk.startUtcOffsetMinutes);
   return formatNotificationText(notification, `${day} at ${formatStartTime(walk)}`);
 }

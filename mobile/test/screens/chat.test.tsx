@@ -33,6 +33,8 @@ afterEach(closeTestSockets);
 
 /** Restarts with empty in-memory stores, so that only what was persisted survives. */
 async function restartInChat(device, walk) {
+  // The query cache is persisted with a throttle.
+  await waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).toContain(`["walk","${walk.id}"]`));
   const storedEntries = await AsyncStorage.multiGet(STORAGE_KEYS);
   resetChatStores();
   await AsyncStorage.multiSet(storedEntries);
@@ -144,6 +146,31 @@ describe('the history', () => {
 
     // The list is inverted, so its first row is the lowest on screen.
     await waitFor(() => expect(getShownTexts(/^Message \d/)).toEqual(['Message 3', 'Message 2', 'Message 1']));
+  });
+
+  it('applies a removal that was missed offline', async () => {
+    const chat = await createChat(backend);
+    const { id } = await createMessage(backend, chat.walk, chat.host, 'Wrong chat');
+    await openChat(backend, chat);
+    await setNetworkConnected(false);
+    await chat.host.delete(`/messages/${id}`);
+
+    await setNetworkConnected(true);
+
+    expect(await screen.findByText('Message removed')).toBeOnTheScreen();
+  });
+
+  it('counts the messages that arrive while the user is scrolled back', async () => {
+    const chat = await createChat(backend);
+    await createMessage(backend, chat.walk, chat.host, 'Earlier');
+    await openChat(backend, chat);
+    const size = { width: 390, height: 2000 };
+    const nativeEvent = { contentOffset: { x: 0, y: 600 }, contentSize: size, layoutMeasurement: size };
+    fireEvent.scroll(await screen.findByLabelText('Messages'), { nativeEvent });
+
+    await emitMessage(await connectTestSocket(backend, chat.host), chat.walk, 'Left at the bridge');
+
+    expect(await screen.findByLabelText('Go to the newest message, 1 unread')).toBeOnTheScreen();
   });
 
   it('loads the older page at the end of the list', async () => {

@@ -53,7 +53,7 @@ it('puts the unread marker above the first unread message', () => {
 it('puts pending messages last in queue order', () => {
   const rows = createRows([FIRST_MESSAGE], { pendingMessages: [{ clientId: 'a' }, { clientId: 'b' }] });
 
-  expect(rows.map(({ key }) => key)).toEqual(['day:1', '1', 'pending:a', 'pending:b']);
+  expect(rows.map(({ key }) => key)).toEqual(['day:1', 'jon:client-1', 'maya:a', 'maya:b']);
 });
 
 it('omits a pending message that is already in the history', () => {

@@ -3,12 +3,12 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { useLoadOlderMessages } from '../../api/messages.ts';
 import { Button } from '../../components/Button.tsx';
-import { IconButton } from '../../components/IconButton.tsx';
 import { colors, spacing } from '../../config/theme.ts';
 import { usePendingMessageStore } from '../../stores/pendingMessageStore.ts';
 import type { ChatRow } from './chatRows.ts';
 import { DaySeparator, UnreadSeparator } from './ChatSeparators.tsx';
 import { MessageRow } from './MessageRow.tsx';
+import { NewestMessageButton } from './NewestMessageButton.tsx';
 import { PendingMessageRow } from './PendingMessageRow.tsx';
 
 /** Within this scroll offset the list follows new messages; beyond it, it holds the reader's position. */
@@ -98,13 +98,7 @@ export function MessageList({
         contentContainerStyle={styles.content}
       />
       {isScrolledBack && (
-        <IconButton
-          icon="chevron-down"
-          label="Go to the newest message"
-          variant="map"
-          onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
-          style={styles.newestButton}
-        />
+        <NewestMessageButton rows={rows} onPress={() => listRef.current?.scrollToOffset({ offset: 0 })} />
       )}
     </>
   );
@@ -113,5 +107,4 @@ export function MessageList({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingVertical: 10 },
   spinner: { marginVertical: spacing.md },
-  newestButton: { position: 'absolute', right: spacing.gutter + 2, bottom: spacing.md },
 });

@@ -20,6 +20,11 @@ interface ChatContent {
   firstUnreadMessageId?: string;
 }
 
+/** The same before and after delivery, so that the list keeps the cell to which its scroll position is anchored. */
+function getMessageKey(userId: string, clientId: string): string {
+  return `${userId}:${clientId}`;
+}
+
 /** The rows of the inverted list, newest first. */
 export function createChatRows({ messages, pendingMessages, viewerId, firstUnreadMessageId }: ChatContent): ChatRow[] {
   function isSameGroup(older: Message | undefined, newer: Message | undefined): boolean {
@@ -32,14 +37,14 @@ export function createChatRows({ messages, pendingMessages, viewerId, firstUnrea
   const savedClientIds = new Set(messages.filter(({ userId }) => userId === viewerId).map(({ clientId }) => clientId));
   const rows = pendingMessages
     .filter(({ clientId }) => !savedClientIds.has(clientId))
-    .map((message): ChatRow => ({ type: 'pending', key: `pending:${message.clientId}`, message }))
+    .map((message): ChatRow => ({ type: 'pending', key: getMessageKey(viewerId, message.clientId), message }))
     .reverse();
 
   for (const [index, message] of messages.entries()) {
     const olderMessage = messages.at(index + 1);
     rows.push({
       type: 'message',
-      key: message.id,
+      key: getMessageKey(message.userId, message.clientId),
       message,
       isFirstInGroup: !isSameGroup(olderMessage, message),
       isLastInGroup: index === 0 || !isSameGroup(message, messages[index - 1]),
