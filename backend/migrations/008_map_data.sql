@@ -54,6 +54,8 @@ CREATE TABLE map_places (
   category text NOT NULL,
   address text NOT NULL,
   location point NOT NULL,
+  -- Ranking multiplies the distance by this factor.
+  distance_weight real NOT NULL,
   -- '|first name|second name|', starting with the primary name.
   search_names text COLLATE "C" NOT NULL,
   -- Each lexeme is 'REGION_ID WORD', so a prefix search reads no index entry of another region.

@@ -46,3 +46,7 @@ export function hasOverlap(first: Bounds, second: Bounds): boolean {
 export function roundDegrees(degrees: number): number {
   return Math.round(degrees * 1e6) / 1e6 + 0;
 }
+
+export function roundPoint({ lat, lng }: Point): Point {
+  return { lat: roundDegrees(lat), lng: roundDegrees(lng) };
+}

@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'winston';
+import { roundPoint } from './bounds.ts';
 import type { GeoProvider } from './geoProvider.ts';
 import { importBundledData } from './import/importBundledData.ts';
 import { computeRoute } from './routing/computeRoute.ts';
@@ -15,8 +16,9 @@ export async function createGeoProvider(databasePool: Pool, logger: Logger): Pro
 
   return {
     searchCities: (query) => searchCities(databasePool, query),
-    searchPlaces: (query, origin) => searchPlaces(databasePool, query, origin),
-    findAddress: (point) => findAddress(databasePool, point),
+    // Points are rounded because PostgreSQL raises an underflow error when it squares a value such as 1e-200.
+    searchPlaces: (query, origin) => searchPlaces(databasePool, query, roundPoint(origin)),
+    findAddress: (point) => findAddress(databasePool, roundPoint(point)),
     computeRoute: async (waypoints) => computeRoute(await loadGraphs(waypoints), waypoints),
   };
 }

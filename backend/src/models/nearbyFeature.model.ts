@@ -31,7 +31,7 @@ export async function findNearestPlaceName(database: Database, point: Point, rad
   const { rows } = await database.query<{ name: string }>(
     `SELECT name FROM map_places, get_point_distance_m(point($2, $3), location) AS distance_m
      WHERE location <@ ANY($1::text[]::box[]) AND distance_m <= $4 AND category <> 'street'
-     ORDER BY distance_m, name LIMIT 1`,
+     ORDER BY distance_m * distance_weight, name LIMIT 1`,
     [createSearchBoxes(point, radiusM), point.lng, point.lat, radiusM],
   );
   return rows.at(0)?.name ?? null;

@@ -12,6 +12,7 @@ const NAME_RANK_SQL = `CASE WHEN strpos(search_names, '|' || $2 || '|') > 0 THEN
 export interface PlaceMatch extends Place {
   /** Lower is better. */
   matchRank: number;
+  weightedDistanceM: number;
 }
 
 export interface SearchScope {
@@ -37,10 +38,11 @@ export async function selectPlaceMatches(
 ): Promise<PlaceMatch[]> {
   const { rows } = await database.query<PlaceMatch>(
     `SELECT name, category, address, location[1] AS lat, location[0] AS lng,
-       round(get_point_distance_m(point($3, $4), location)) AS "distanceM", ${NAME_RANK_SQL} AS "matchRank"
-     FROM map_places
+       round(distance_m) AS "distanceM", distance_m * distance_weight AS "weightedDistanceM",
+       ${NAME_RANK_SQL} AS "matchRank"
+     FROM map_places, get_point_distance_m(point($3, $4), location) AS distance_m
      WHERE search_words @@ $1::tsquery
-     ORDER BY "matchRank", "distanceM", name
+     ORDER BY "matchRank", "weightedDistanceM", name
      LIMIT ${CANDIDATE_COUNT}`,
     [createWordQuery(regionIds, searchText), searchText, origin.lng, origin.lat],
   );
@@ -62,11 +64,12 @@ export async function selectAddressMatches(
        GROUP BY region_id, search_street
      )
      SELECT name, 'address' AS category, name || ', ' || city AS address, location[1] AS lat, location[0] AS lng,
-       round(get_point_distance_m(point($3, $4), location)) AS "distanceM",
+       round(distance_m) AS "distanceM", distance_m AS "weightedDistanceM",
        name_rank + CASE WHEN strpos(search_numbers, '|' || $5 || '|') > 0 THEN 0 ELSE 3 END AS "matchRank"
-     FROM streets JOIN map_addresses USING (region_id, search_street)
+     FROM streets JOIN map_addresses USING (region_id, search_street),
+       get_point_distance_m(point($3, $4), location) AS distance_m
      WHERE region_id = ANY($6) AND strpos(search_numbers, '|' || $5) > 0
-     ORDER BY "matchRank", "distanceM", name
+     ORDER BY "matchRank", "weightedDistanceM", name
      LIMIT ${CANDIDATE_COUNT}`,
     [createWordQuery(regionIds, streetText), streetText, origin.lng, origin.lat, houseNumber, regionIds],
   );

@@ -7,6 +7,7 @@ export interface NewPlace extends Point {
   address: string;
   /** Normalized, starting with the primary name. */
   searchNames: string[];
+  distanceWeight: number;
 }
 
 export interface NewAddress extends Point {
@@ -23,13 +24,15 @@ export interface NewStreet extends Bounds {
 
 export async function insertPlaces(client: PoolClient, regionId: number, places: NewPlace[]): Promise<void> {
   await client.query(
-    `INSERT INTO map_places (region_id, name, category, address, location, search_names, search_words)
-     SELECT $1::integer, name, category, address, point(lng, lat), '|' || array_to_string("searchNames", '|') || '|',
+    `INSERT INTO map_places (region_id, name, category, address, location, distance_weight, search_names, search_words)
+     SELECT $1::integer, name, category, address, point(lng, lat), "distanceWeight",
+       '|' || array_to_string("searchNames", '|') || '|',
        array_to_tsvector(ARRAY(
          SELECT $1::integer || ' ' || word FROM string_to_table(array_to_string("searchNames", ' '), ' ') AS word
        ))
      FROM json_to_recordset($2)
-       AS place (name text, category text, address text, lat float8, lng float8, "searchNames" text[])`,
+       AS place (name text, category text, address text, lat float8, lng float8,
+         "distanceWeight" real, "searchNames" text[])`,
     [regionId, JSON.stringify(places)],
   );
 }

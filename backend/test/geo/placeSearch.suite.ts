@@ -21,9 +21,14 @@ function createDenverExtract(): ExtractBuilder {
     .addNode('10,200', { 'addr:street': 'K Street', 'addr:housenumber': '900' })
     .addNode('0,900', { amenity: 'cafe', name: 'Café Lumière' })
     .addNode('0,400', { amenity: 'cafe', name: 'Café Lumière', 'addr:street': '14th Street', 'addr:housenumber': '7' })
-    .addNode('0,100', { shop: 'photo', name: 'The Aperture Store' })
+    .addNode('0,100', { shop: 'photo', name: 'Wide Aperture Store' })
     .addNode('0,300', { tourism: 'gallery', name: 'Aperture Gallery' })
     .addNode('0,600', { amenity: 'bar', name: 'Aperture' })
+    .addNode('50,300', { shop: 'gift', name: 'Capitol Gifts' })
+    .addNode('50,900', { tourism: 'attraction', name: 'Capitol Dome', wikidata: 'Q1' })
+    .addNode('90,100', { amenity: 'pub', name: 'Hofbräuhaus' })
+    .addNode('90,300', { historic: 'city_gate', name: 'Portal de l’Àngel' })
+    .addWay('200,200 300,200', { highway: 'pedestrian', name: 'Kaufingerstraße' })
     .addNode('0,700', { tourism: 'attraction', name: 'Pier 39' })
     .addNode('0,800', { amenity: 'place_of_worship', name: 'St. Mary’s', 'name:en': 'Old Chapel' })
     .addRelation('500,500 700,500 700,700 500,700 500,500', {
@@ -64,7 +69,7 @@ export function describePlaceSearch(server: TestBackend): void {
     });
 
     it('ranks by match before distance', async () => {
-      expect(await searchNames('aperture')).toEqual(['Aperture', 'Aperture Gallery', 'The Aperture Store']);
+      expect(await searchNames('aperture')).toEqual(['Aperture', 'Aperture Gallery', 'Wide Aperture Store']);
     });
 
     it('ranks equal matches by distance', async () => {
@@ -77,11 +82,19 @@ export function describePlaceSearch(server: TestBackend): void {
       ['gallery apert', 'Aperture Gallery'],
       ["saint mary's", 'St. Mary’s'],
       ['old chapel', 'St. Mary’s'],
+      ['the aperture gallery', 'Aperture Gallery'],
+      ['hofbraeuhaus', 'Hofbräuhaus'],
+      ['portal angel', 'Portal de l’Àngel'],
+      ['Kaufinger Str.', 'Kaufingerstraße'],
       ['tri x', 'Tri-X Park'],
       ['pier 39', 'Pier 39'],
       ['14th', '14th Street'],
     ])('finds a place by "%s"', async (query, name) => {
       expect((await searchNames(query))[0]).toBe(name);
+    });
+
+    it('ranks a notable place above a nearer one that matches equally', async () => {
+      expect(await searchNames('capit')).toEqual(['Capitol Dome', 'Capitol Gifts']);
     });
 
     it('lists a street of several ways once', async () => {

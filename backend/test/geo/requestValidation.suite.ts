@@ -47,6 +47,13 @@ export function describeRequestValidation(server: TestBackend): void {
       expect(response.body.message).toBe(message);
     });
 
+    it.each(['/geo/address?lat=5e-324&lng=1e-200', '/geo/places?query=kungsgatan&lat=5e-324&lng=5e-324'])(
+      'accepts the near-zero coordinates of %s',
+      async (path) => {
+        expect((await user.get(path)).status).toBe(200);
+      },
+    );
+
     it('routes 50 waypoints in the bundled region', async () => {
       const waypoints = Array.from({ length: 50 }, (_value, index) => TEST_WAYPOINTS[index % 3]);
 

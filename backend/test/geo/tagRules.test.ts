@@ -62,6 +62,7 @@ describe('getPlaceCategory', () => {
     [{ shop: 'photo' }, 'shop'],
     [{ building: 'yes' }, 'other'],
     [{ highway: 'motorway' }, null],
+    [{ highway: 'platform', name: 'C' }, null],
     [{ power: 'line' }, null],
   ])('for %o is %s', (tags, expected) => {
     expect(getPlaceCategory(tags)).toBe(expected);

@@ -1,8 +1,11 @@
 import type { PlaceCategory } from '@sidelight/contracts';
 import { GeometryStore } from './geometryStore.ts';
 import { readOsmBlocks, type OsmElement, type OsmHeader, type ProgressListener } from './osmFile.ts';
-import { getPlaceCategory, getPlaceNames, getStreetAddress, type StreetAddress } from './placeRules.ts';
+import { getPlaceCategory, getPlaceNames, getStreetAddress, isNotablePlace, type StreetAddress } from './placeRules.ts';
+import { SerializedList } from './serializedList.ts';
 import { isImpassableNode, isWalkableWay } from './walkingRules.ts';
+
+const AREA_RELATION_TYPES = new Set(['multipolygon', 'building', 'site']);
 
 /** A node id, or the ids of the ways that form a line or an outline. */
 export type GeometryReference = number | number[];
@@ -11,14 +14,15 @@ export interface ExtractPlace {
   reference: GeometryReference;
   names: string[];
   category: PlaceCategory;
+  isNotable: boolean;
   streetAddress: StreetAddress | null;
 }
 
-export interface ExtractAddress extends StreetAddress {
+interface ExtractAddress extends StreetAddress {
   reference: GeometryReference;
 }
 
-export interface ExtractStreet {
+interface ExtractStreet {
   wayId: number;
   name: string;
 }
@@ -29,9 +33,9 @@ export interface Extract {
   geometry: GeometryStore;
   walkableWayIds: number[];
   impassableNodeIds: number[];
-  places: ExtractPlace[];
-  addresses: ExtractAddress[];
-  streets: ExtractStreet[];
+  places: SerializedList<ExtractPlace>;
+  addresses: SerializedList<ExtractAddress>;
+  streets: SerializedList<ExtractStreet>;
 }
 
 function getGeometryReference(element: OsmElement): GeometryReference {
@@ -45,7 +49,7 @@ function addElement(extract: Extract, element: OsmElement): void {
   if (element.type === 'way') extract.geometry.addWay(element);
 
   const { id, type, tags } = element;
-  if (!tags || (type === 'relation' && tags.type !== 'multipolygon')) return;
+  if (!tags || (type === 'relation' && !AREA_RELATION_TYPES.has(tags.type ?? ''))) return;
   if (type === 'node' && isImpassableNode(tags)) extract.impassableNodeIds.push(id);
   if (type === 'way' && isWalkableWay(tags)) extract.walkableWayIds.push(id);
 
@@ -56,7 +60,7 @@ function addElement(extract: Extract, element: OsmElement): void {
   const names = getPlaceNames(tags);
   const category = names.length > 0 ? getPlaceCategory(tags) : null;
   if (!category) return;
-  extract.places.push({ reference, names, category, streetAddress });
+  extract.places.push({ reference, names, category, isNotable: isNotablePlace(tags, category), streetAddress });
   if (type === 'way' && tags.highway && category !== 'transit') extract.streets.push({ wayId: id, name: names[0] });
 }
 
@@ -66,9 +70,9 @@ export async function readExtract(filePath: string, onProgress?: ProgressListene
     geometry: new GeometryStore(),
     walkableWayIds: [],
     impassableNodeIds: [],
-    places: [],
-    addresses: [],
-    streets: [],
+    places: new SerializedList(),
+    addresses: new SerializedList(),
+    streets: new SerializedList(),
   };
 
   for await (const block of readOsmBlocks(filePath, onProgress)) {

@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
 import { normalizeSearchText } from '@sidelight/contracts';
-import type { NewCity } from '../../models/city.model.ts';
+import type { NewCity, NewCityName } from '../../models/city.model.ts';
 import { getCountrySearchText } from '../countries.ts';
-import { abbreviateWords } from '../search/abbreviations.ts';
+import { getNameSpellings } from './nameSpellings.ts';
 import { POSTAL_ABBREVIATIONS } from './postalAbbreviations.ts';
 
 interface GazetteerCity extends NewCity {
@@ -13,8 +13,7 @@ interface GazetteerCity extends NewCity {
 
 /** The distinct normalized names of a city. "St Malo" counts as a primary name of Saint-Malo. */
 export function getCityNames({ id, name, alternateNameList, population }: GazetteerCity): NewCityName[] {
-  const fullName = normalizeSearchText(name);
-  const primaryNames = [fullName, abbreviateWords(fullName)];
+  const primaryNames = getNameSpellings(name);
   const searchNames = new Set([...primaryNames, ...alternateNameList.split(',').map(normalizeSearchText)]);
   return [...searchNames]
     .filter(Boolean)

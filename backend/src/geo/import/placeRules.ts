@@ -6,6 +6,9 @@ const MAX_TAG_LENGTH = 255;
 
 const NAME_KEYS = ['name', 'name:en', 'int_name', 'alt_name', 'short_name', 'official_name', 'loc_name'];
 
+/** "C", "12" or "B2", which identifies a platform only within its stop. */
+const PLATFORM_LABEL_PATTERN = /^[A-Z\d]{1,2}$/;
+
 /** The first rule that matches applies. A rule without `values` matches every value of its key. */
 const CATEGORY_RULES: { category: PlaceCategory | null; key: string; values?: string[] }[] = [
   { category: 'transit', key: 'public_transport' },
@@ -48,6 +51,9 @@ function getTagText(tags: OsmTags, key: string): string {
 }
 
 export function getPlaceCategory(tags: OsmTags): PlaceCategory | null {
+  const isTransportFeature = Boolean(tags.highway ?? tags.railway ?? tags.public_transport);
+  if (isTransportFeature && PLATFORM_LABEL_PATTERN.test(tags.name ?? '')) return null;
+
   const isSquare = tags.highway === 'pedestrian' && (tags.area === 'yes' || tags.type === 'multipolygon');
   if (isSquare) return 'landmark';
 
@@ -56,6 +62,11 @@ export function getPlaceCategory(tags: OsmTags): PlaceCategory | null {
     return value !== undefined && (!values || values.includes(value));
   });
   return rule?.category ?? null;
+}
+
+/** Most streets and stations have a Wikidata item, so it distinguishes only other places. */
+export function isNotablePlace(tags: OsmTags, category: PlaceCategory): boolean {
+  return Boolean(tags.wikidata ?? tags.wikipedia) && category !== 'street' && category !== 'transit';
 }
 
 /** The displayed name, followed by the other names under which the element is found. */

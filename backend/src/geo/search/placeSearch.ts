@@ -3,7 +3,7 @@ import type { Database } from '../../database/pool.ts';
 import { createValidationError } from '../../errors.ts';
 import type { CityRecord } from '../../models/city.model.ts';
 import { selectRegions, type Region } from '../../models/region.model.ts';
-import { getBoundsAround, hasOverlap, isInBounds, roundDegrees } from '../bounds.ts';
+import { getBoundsAround, hasOverlap, isInBounds, roundPoint } from '../bounds.ts';
 import { getCountryName } from '../countries.ts';
 import { matchCities, MAX_RESULT_COUNT } from './citySearch.ts';
 import { parseCoordinateText } from './coordinateText.ts';
@@ -31,8 +31,8 @@ async function createCoordinatePlace(database: Database, point: Point, origin: P
   const { error } = coordinateSchema.safeParse(toCoordinate(point));
   if (error) throw createValidationError({ query: error.issues[0].message });
 
-  const [lat, lng] = toCoordinate(point).map(roundDegrees);
-  const { address } = await findAddress(database, point);
+  const { lat, lng } = roundPoint(point);
+  const { address } = await findAddress(database, { lat, lng });
   const distanceM = Math.round(getDistanceM(origin, point));
   return { name: `${lat}, ${lng}`, category: 'coordinates', address, lat, lng, distanceM };
 }

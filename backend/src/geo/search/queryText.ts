@@ -31,6 +31,10 @@ export function getSearchWords(text: string): string[] {
   return words.slice(0, MAX_WORD_COUNT).map((word) => Array.from(word).slice(0, MAX_WORD_LENGTH).join(''));
 }
 
+export function removeLeadingArticle(searchText: string): string {
+  return searchText.replace(/^the /, '');
+}
+
 /** Converts "12-14 A" to ["12", "14a"]. */
 export function splitHouseNumbers(houseNumber: string): string[] {
   return normalizeSearchText(houseNumber)
@@ -52,7 +56,7 @@ export function parseAddressQueries(searchText: string): AddressQuery[] {
 
 function createPlaceQuery(searchWords: string[], localityWords: string[]): PlaceQuery {
   const wordsWithoutPostcode = localityWords.filter((word) => !/\d/.test(word));
-  return { searchText: searchWords.join(' '), localityText: wordsWithoutPostcode.join(' ') };
+  return { searchText: removeLeadingArticle(searchWords.join(' ')), localityText: wordsWithoutPostcode.join(' ') };
 }
 
 /** Splits at the first comma, or at the second if the first only separates a street from its house number. */

@@ -48,7 +48,7 @@ export async function searchRegions(database: Database, scope: SearchScope, sear
   ]);
   const matches = matchLists
     .flat()
-    .sort((first, second) => first.matchRank - second.matchRank || first.distanceM - second.distanceM);
+    .sort((first, second) => first.matchRank - second.matchRank || first.weightedDistanceM - second.weightedDistanceM);
 
   const places: Place[] = [];
   for (const { name, category, address, lat, lng, distanceM } of matches) {
