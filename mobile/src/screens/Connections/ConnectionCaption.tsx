@@ -1,11 +1,14 @@
 import type { Connection } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
 import { Icon, type IconName } from '../../components/Icon.tsx';
 import { spacing } from '../../config/theme.ts';
 import { formatTimeSinceWalk } from '../../utils/peopleFormat.ts';
 import { getServerTime } from '../../utils/serverClock.ts';
+
+/** Below this window width, the "Last:" label would leave only a few letters of the walk's title. */
+const MIN_WIDTH_FOR_LABEL = 360;
 
 /** The text of `ConnectionCaption`, for screen readers. */
 export function describeConnection({ match, lastWalk }: Connection): string {
@@ -15,6 +18,7 @@ export function describeConnection({ match, lastWalk }: Connection): string {
 
 /** What the search matched, or else the last shared walk. */
 export function ConnectionCaption({ connection: { match, lastWalk } }: { connection: Connection }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   if (match) {
     return (
       <View style={styles.matches}>
@@ -29,7 +33,7 @@ export function ConnectionCaption({ connection: { match, lastWalk } }: { connect
   return (
     <View style={styles.lastWalk}>
       <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.truncatedText}>
-        Last: {lastWalk.title}
+        {width / fontScale >= MIN_WIDTH_FOR_LABEL ? `Last: ${lastWalk.title}` : lastWalk.title}
       </AppText>
       <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2} style={styles.age}>
         · {formatTimeSinceWalk(lastWalk.startAt, getServerTime())}

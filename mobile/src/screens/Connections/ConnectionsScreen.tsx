@@ -71,7 +71,7 @@ export function ConnectionsScreen({ navigation }: ScreenProps<'Connections'>): R
         ListHeaderComponent={<TopConnections connections={topConnections} />}
         skeleton={<ConnectionListSkeleton />}
         emptyState={
-          connectionCount ? (
+          query !== '' || connections.isPlaceholderData ? (
             <NoMatchesState onClear={clearSearch} />
           ) : (
             <EmptyState

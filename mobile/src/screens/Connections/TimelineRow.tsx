@@ -45,7 +45,7 @@ interface TimelinePartProps {
 
 function WalkPrint({ walk, side }: TimelinePartProps): ReactElement {
   const navigation = useAppNavigation();
-  const photoCountText = walk.photoCount === 0 ? 'No photos' : formatCount(walk.photoCount, 'photo');
+  const photoCountText = formatCount(walk.photoCount, 'photo');
   return (
     <PhotoPrint
       walk={walk}
@@ -60,7 +60,8 @@ function WalkPrint({ walk, side }: TimelinePartProps): ReactElement {
           {walk.title}
         </AppText>
         <AppText variant="badge" weight="semibold" color="paperSecondaryText">
-          {photoCountText} · {formatKilometers(walk.routeDistanceM)}&nbsp;km
+          {walk.photoCount > 0 && `${photoCountText} · `}
+          {formatKilometers(walk.routeDistanceM)}&nbsp;km
         </AppText>
       </View>
     </PhotoPrint>
