@@ -5,6 +5,8 @@ import type { Road, RoadClass, StreetMap } from './streetMapTypes.ts';
 
 /** One unit is about 16 cm in Gothenburg. */
 const WORLD_SIZE = 2 ** 27;
+/** Shorter names are the letters of tram platforms. */
+const MIN_NAME_LENGTH = 3;
 
 const HIGHWAY_PATTERNS: [RoadClass, RegExp][] = [
   ['motorway', /^(motorway|trunk)$/],
@@ -50,7 +52,7 @@ export async function readStreetMap(filePath: string): Promise<StreetMap> {
     const positions = refs.flatMap((nodeId) => positionsByNodeId.get(nodeId) ?? []);
     if (!roadClass || positions.length < 2) continue;
     roads.push({ roadClass, positions: positions.flatMap(({ x, y }) => [x, y]) });
-    if (tags.name) namedRoads.push({ name: tags.name, roadClass, positions });
+    if (tags.name && tags.name.length >= MIN_NAME_LENGTH) namedRoads.push({ name: tags.name, roadClass, positions });
   }
   return { origin, worldSize: WORLD_SIZE, roads, labels: layOutLabels(namedRoads, WORLD_SIZE) };
 }

@@ -1,9 +1,9 @@
 import { toCoordinate, toPoint, type Coordinate, type Point, type Route } from '@sidelight/contracts';
-import { Fragment, memo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { AppMapMarker } from './AppMap.tsx';
 import { MeetingPinMarker } from './MeetingPin.tsx';
 import { RouteLine } from './RouteLine.tsx';
-import { StopLabelMarker } from './StopLabelMarker.tsx';
+import { StopLabels } from './StopLabels.tsx';
 import { STOP_NUMBER_SIZE, StopNumber } from './StopNumber.tsx';
 
 interface RouteOverlayProps {
@@ -29,18 +29,17 @@ export const RouteOverlay = memo(function RouteOverlay({
   return (
     <>
       <RouteLine route={route} walkedDistanceM={walkedDistanceM} />
+      {hasStopLabels && <StopLabels waypoints={route.waypoints} stops={route.stops} />}
       {route.stops.map(({ waypointIndex, name }, stopIndex) => (
-        <Fragment key={stopIndex}>
-          {hasStopLabels && <StopLabelMarker point={toPoint(route.waypoints[waypointIndex])} name={name} />}
-          <AppMapMarker
-            point={toPoint(route.waypoints[waypointIndex])}
-            accessibilityLabel={`Stop ${stopIndex + 1}, ${name}`}
-            size={STOP_NUMBER_SIZE}
-            zIndex={2}
-          >
-            <StopNumber number={stopIndex + 1} />
-          </AppMapMarker>
-        </Fragment>
+        <AppMapMarker
+          key={stopIndex}
+          point={toPoint(route.waypoints[waypointIndex])}
+          accessibilityLabel={`Stop ${stopIndex + 1}, ${name}`}
+          size={STOP_NUMBER_SIZE}
+          zIndex={2}
+        >
+          <StopNumber number={stopIndex + 1} />
+        </AppMapMarker>
       ))}
       {meetingPoint && <MeetingPinMarker point={meetingPoint} />}
     </>

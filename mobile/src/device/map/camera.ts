@@ -30,9 +30,10 @@ const MAX_ZOOM = 19;
 const STREET_ZOOM = 15.5;
 const MAX_FIT_ZOOM = 17;
 /** Clears a meeting pin, which stands above its point, and a stop's label. */
-const FIT_MARGIN = 52;
+export const FIT_MARGIN = 52;
 /** A tall map also has floating controls and hints to clear. */
-const VERTICAL_MARGIN_FRACTION = 0.18;
+const TALL_MAP_FIT_MARGIN = 96;
+const MIN_TALL_MAP_HEIGHT = 480;
 const MIN_FIT_SIZE = 60;
 
 /** The width and height of the whole world in screen points. */
@@ -82,7 +83,7 @@ export function zoomCamera(camera: Camera, scale: number, focus: PlanePoint, vie
 /** The size of the area into which coordinates are fitted. */
 export function getFitSize({ width, height, insets }: Viewport): { width: number; height: number } {
   const visibleHeight = height - insets.top - insets.bottom;
-  const verticalMargin = Math.max(FIT_MARGIN, visibleHeight * VERTICAL_MARGIN_FRACTION);
+  const verticalMargin = visibleHeight >= MIN_TALL_MAP_HEIGHT ? TALL_MAP_FIT_MARGIN : FIT_MARGIN;
   return {
     width: Math.max(MIN_FIT_SIZE, width - 2 * FIT_MARGIN),
     height: Math.max(MIN_FIT_SIZE, visibleHeight - 2 * verticalMargin),

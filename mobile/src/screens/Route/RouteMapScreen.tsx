@@ -63,11 +63,11 @@ function RouteMap({ walk, route }: { walk: Walk; route: Route }): ReactElement {
         <OfflineBanner style={styles.banner} />
         <SectionHeader title="The route" detail={formatRouteSummary(route)} />
         <ScrollView style={{ maxHeight: maxListHeight }}>
-          <StraightLegNote legs={route.legs} />
           <StopList
             stops={getScheduledStops(route, walk)}
             onSelect={(stop) => mapRef.current?.fitCoordinates([stop.coordinate])}
           />
+          <StraightLegNote legs={route.legs} />
         </ScrollView>
       </MapPanel>
     </View>

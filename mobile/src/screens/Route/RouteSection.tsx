@@ -74,7 +74,7 @@ export function RouteSection({ walk }: { walk: Walk }): ReactElement | null {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md },
-  map: { aspectRatio: 1 },
+  map: { aspectRatio: 0.92 },
   mapButton: { ...StyleSheet.absoluteFill, alignItems: 'flex-end', padding: spacing.md },
   expandIcon: {
     width: sizes.touchTarget,

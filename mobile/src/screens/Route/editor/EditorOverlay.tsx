@@ -13,9 +13,9 @@ import { Icon } from '../../../components/Icon.tsx';
 import { AppMapLine, AppMapMarker } from '../../../components/map/AppMap.tsx';
 import { MeetingPinMarker } from '../../../components/map/MeetingPin.tsx';
 import { ROUTE_LINE_WIDTH, RouteLine } from '../../../components/map/RouteLine.tsx';
-import { StopLabelMarker } from '../../../components/map/StopLabelMarker.tsx';
+import { StopLabels } from '../../../components/map/StopLabels.tsx';
 import { applyOpacity, colors, mapColors, radii, sizes } from '../../../config/theme.ts';
-import { getStopNumber, type EditorAction, type EditorState } from './editorState.ts';
+import { getStopNumber, toRouteInput, type EditorAction, type EditorState } from './editorState.ts';
 import type { RoutePreview } from './routePreview.ts';
 import { WaypointSymbol } from './WaypointSymbol.tsx';
 
@@ -33,22 +33,19 @@ function WaypointMarker({ index, state, preview, dispatch }: EditorProps & { ind
   const stopNumber = getStopNumber(state.waypoints, index);
   const isSelected = id === state.selectedId;
   return (
-    <>
-      {stopNumber !== null && !isSelected && <StopLabelMarker point={point} name={stopName} />}
-      <AppMapMarker
-        point={point}
-        accessibilityLabel={stopNumber === null ? `Point ${index}` : `Stop ${stopNumber}, ${stopName}`}
-        size={TARGET_SIZE}
-        zIndex={isSelected ? 5 : 2}
-        redrawKey={`${stopNumber},${isSelected}`}
-        onPress={() => dispatch({ type: 'selectWaypoint', id })}
-        onDragEnd={(target) => dispatch({ type: 'moveWaypoint', id, coordinate: toCoordinate(target) })}
-      >
-        <View style={[styles.target, isSelected && styles.halo]}>
-          <WaypointSymbol stopNumber={stopNumber} isSelected={isSelected} />
-        </View>
-      </AppMapMarker>
-    </>
+    <AppMapMarker
+      point={point}
+      accessibilityLabel={stopNumber === null ? `Point ${index}` : `Stop ${stopNumber}, ${stopName}`}
+      size={TARGET_SIZE}
+      zIndex={isSelected ? 5 : 2}
+      redrawKey={`${stopNumber},${isSelected}`}
+      onPress={() => dispatch({ type: 'selectWaypoint', id })}
+      onDragEnd={(target) => dispatch({ type: 'moveWaypoint', id, coordinate: toCoordinate(target) })}
+    >
+      <View style={[styles.target, isSelected && styles.halo]}>
+        <WaypointSymbol stopNumber={stopNumber} isSelected={isSelected} />
+      </View>
+    </AppMapMarker>
   );
 }
 
@@ -88,6 +85,8 @@ export function EditorOverlay({ meetingPoint, ...editorProps }: EditorProps & { 
   const { state, preview, dispatch } = editorProps;
   const { waypoints, selectedId } = state;
   const selectedIndex = waypoints.findIndex((waypoint) => waypoint.id === selectedId);
+  // The selected stop's name is in the panel.
+  const labelledStops = toRouteInput(waypoints).stops.filter((stop) => stop.waypointIndex !== selectedIndex);
   const canInsert = selectedIndex > 0 && state.mode !== 'moving';
 
   return (
@@ -102,6 +101,7 @@ export function EditorOverlay({ meetingPoint, ...editorProps }: EditorProps & { 
           zIndex={4}
         />
       ))}
+      <StopLabels waypoints={preview.waypoints} stops={labelledStops} />
       <MeetingPinMarker point={meetingPoint} onPress={() => dispatch({ type: 'closeLoop' })} />
       {waypoints.map(({ id }, index) => index > 0 && <WaypointMarker key={id} index={index} {...editorProps} />)}
       {canInsert && (

@@ -25,7 +25,7 @@ export function EditorStatus({
   const isOffline = useIsOffline();
   const excessMinutes = durationMinutes - (useWalkEditorStore(getTimeWindowMinutes) ?? Infinity);
   const isMoving = state.mode === 'moving';
-  // Advice gives way to a message with an action, so that the hints never cover much of the map.
+  // At most one piece of advice is shown, and none beside an action, so that hints never cover much of the map.
   const isAdviceShown = !isMoving && !hasSnappingError && state.refusalMessage === null;
 
   function resetMode(): void {
@@ -61,7 +61,7 @@ export function EditorStatus({
       {isAdviceShown && excessMinutes > 0 && (
         <MapHint icon="time" color="warning" message={`Runs ${formatDuration(excessMinutes)} past the walk’s end`} />
       )}
-      {isAdviceShown && hasStraightLegs && (
+      {isAdviceShown && excessMinutes <= 0 && hasStraightLegs && (
         <MapHint icon="trail-sign" color="warning" message="Amber lines follow no mapped path" />
       )}
     </MapHintStack>
