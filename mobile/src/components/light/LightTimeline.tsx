@@ -14,6 +14,7 @@ import {
 } from './timelineLayout.ts';
 
 const SUN_SIZE = 22;
+const TYPICAL_LABEL_WIDTH_PERCENT = 20;
 const MAX_LABEL_FONT_SCALE = 1.15;
 
 /** The light from shortly before a walk to shortly after it, for use on a card. */
@@ -61,12 +62,15 @@ export function LightTimeline({ walk }: { walk: Pick<Walk, 'light' | 'startAt' |
   );
 }
 
-/** The free width is shared in proportion to the time between labels, so they follow the bar and never overlap. */
+/** The free width is shared by the time between labels, so they follow the bar and never overlap. */
 function TimelineLegend({ labels }: { labels: TimelineLabel[] }): ReactElement {
   return (
     <View style={styles.legend}>
       {labels.map(({ position, label, detail, color }, index) => (
-        <View key={index} style={[styles.legendCell, { flexGrow: (labels[index + 1]?.position ?? 1) - position }]}>
+        <View
+          key={index}
+          style={[styles.legendCell, { flexGrow: getGapWeight(position, labels[index + 1]?.position) }]}
+        >
           <View style={styles.legendText}>
             <AppText
               variant="badge"
@@ -93,6 +97,11 @@ function TimelineLegend({ labels }: { labels: TimelineLabel[] }): ReactElement {
       ))}
     </View>
   );
+}
+
+/** The percentage of the bar up to `nextPosition` that the label at `position` leaves free. */
+function getGapWeight(position: number, nextPosition: number = 1): number {
+  return Math.max(0, (nextPosition - position) * 100 - TYPICAL_LABEL_WIDTH_PERCENT);
 }
 
 function toPercentage(fraction: number): DimensionValue {
