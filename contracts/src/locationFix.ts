@@ -29,6 +29,8 @@ export interface FixReceipt {
   isAccepted: boolean;
 }
 
+export type FixAcknowledgement = FixReceipt | { error: ApiErrorBody };
+
 export interface LocationUpdate {
   walkId: string;
   fixes: LocationFix[];
@@ -40,10 +42,7 @@ export interface LocationServerEvents {
 }
 
 export interface LocationClientEvents {
-  'loc:fix': (
-    fix: z.infer<typeof socketFixSchema>,
-    acknowledge: (result: FixReceipt | { error: ApiErrorBody }) => void,
-  ) => void;
+  'loc:fix': (fix: z.infer<typeof socketFixSchema>, acknowledge: (result: FixAcknowledgement) => void) => void;
 }
 
 /** A stale fix is neither sent nor accepted, and one that becomes stale on the map is shown in grey. */

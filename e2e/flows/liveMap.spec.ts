@@ -56,3 +56,13 @@ test('the sharing bar leads from a tab back to the map', async ({ openApp, backe
 
   await expect(page.getByText('Walking with you')).toBeVisible();
 });
+
+test('the preview’s panel moves the simulated phone along the route', async ({ openApp, backend }) => {
+  const { host, walker, walk } = await createGroup(backend);
+  await postFix(backend, walk, host);
+  const page = await openLiveMap(openApp, walk, { user: walker, viewport: { width: 1200, height: 1100 } });
+
+  await page.getByRole('switch', { name: 'Follow the open walk’s route' }).click();
+
+  await expect(page.getByText(/^Host \d+ m behind/)).toBeVisible();
+});

@@ -22,8 +22,8 @@ const WAYPOINTS = [
   [57.6985, 11.9572],
   [57.6989, 11.9622],
 ];
-const HOST_PROGRESS_FRACTION = 0.62;
-const UNASKED_ACCESS = { foreground: 'promptable', background: 'promptable' };
+const HOST_PROGRESS_FRACTION = 0.66;
+const UNASKED_ACCESS = { foreground: 'promptable', background: 'promptable', foregroundAnswer: 'promptable' };
 
 async function createGroup(backend, { names = NAMES, stopName = 'Haga Nygata', ...walkOptions } = {}) {
   const viewer = await createTestUser(backend, { displayName: 'Maya Okafor' });
@@ -49,7 +49,7 @@ async function createGroup(backend, { names = NAMES, stopName = 'Haga Nygata', .
 /** Five of the six other walkers share: four with fresh positions and one with a stale position. */
 async function postGroupFixes(backend, { walk, walkers, getPoint }) {
   await backend.setClockOffset(-4.2 * MINUTE_MS);
-  await postFix(backend, walk, walkers[4], getPoint(-430));
+  await postFix(backend, walk, walkers[4], getPoint(-640));
   await backend.setClockOffset(0);
   for (const [index, leadM] of [0, -220, -330, 110].entries()) {
     const at = getRelativeTime(backend, -index * 6 * SECOND_MS).toISOString();
@@ -67,13 +67,14 @@ test('following the group', async ({ openApp, backend }) => {
   const group = await createGroup(backend);
   await postGroupFixes(backend, group);
   const page = await openApp({ path: `/#/w/${group.walk.id}`, ...createViewerOptions(group, UNASKED_ACCESS) });
-  await page.getByText('Let the group see where you are').waitFor();
+  await page.getByText('Help the group find you').waitFor();
   await captureScreen(page, 'live-map/card-invitation');
 
   await pressButton(page, 'Open map');
   await captureScreen(page, 'live-map/without-permission');
   await toggleSharing(page);
   await captureScreen(page, 'live-map/explanation');
+  await updateSimulatedLocation(page, { foregroundAnswer: 'granted' });
   await pressButton(page, 'Continue');
   await page
     .getByText(/^Stops at/)

@@ -1,4 +1,11 @@
-import { SECOND_MS, type FixInput, type FixReceipt, type LocationFix, type Page } from '@sidelight/contracts';
+import {
+  SECOND_MS,
+  type FixAcknowledgement,
+  type FixInput,
+  type FixReceipt,
+  type LocationFix,
+  type Page,
+} from '@sidelight/contracts';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { AppSocket } from '../services/socket.service.ts';
 import { useConnectivityStore } from '../stores/connectivityStore.ts';
@@ -19,7 +26,9 @@ export function postFix(walkId: string, fix: FixInput, token?: string): Promise<
 
 /** `socket` must be connected: Socket.IO would otherwise buffer the fix and send it after reconnecting. */
 export async function emitFix(socket: AppSocket, walkId: string, fix: FixInput): Promise<FixReceipt> {
-  const result = await socket.timeout(FIX_TIMEOUT_MS).emitWithAck('loc:fix', { walkId, ...fix });
+  const result = (await socket
+    .timeout(FIX_TIMEOUT_MS)
+    .emitWithAck('loc:fix', { walkId, ...fix })) as FixAcknowledgement;
   if ('error' in result) throw new RequestError(null, result.error);
   return result;
 }

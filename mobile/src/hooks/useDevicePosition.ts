@@ -34,11 +34,11 @@ async function requestPosition(): Promise<DevicePosition | null> {
 export function useDevicePosition(): DevicePositionState {
   const access = useLocationAccess();
   const isEnabled = canReadPosition(access);
-  const { data, isPending } = useQuery({ ...positionQuery, enabled: isEnabled, staleTime: MINUTE_MS });
+  const { data, isFetched } = useQuery({ ...positionQuery, enabled: isEnabled, staleTime: MINUTE_MS });
   return {
     permission: access?.foreground,
     position: isEnabled ? (data ?? null) : null,
-    isLocating: access === undefined || (isEnabled && isPending),
+    isLocating: access === undefined || (isEnabled && !isFetched),
     requestPosition,
   };
 }

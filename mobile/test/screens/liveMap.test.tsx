@@ -5,6 +5,8 @@ import { fetchFixes, postFix } from '../../../backend/test/support/fixes.ts';
 import { api } from '../../src/api/client.ts';
 import { queryClient } from '../../src/api/queryClient.ts';
 import { signOut } from '../../src/services/session.service.ts';
+import { recordLocationPrompt } from '../../src/stores/discoverStore.ts';
+import { refreshLocationAccess } from '../../src/stores/locationAccessStore.ts';
 import {
   launchApp,
   navigateTo,
@@ -22,13 +24,15 @@ const UNASKED_ACCESS = { foreground: 'promptable', background: 'promptable' };
 async function createGroup({ access = {}, members = [], ...walkOptions } = {}) {
   const viewer = await createTestUser(backend);
   const { host, walk } = await createLiveWalk(backend, { members: [viewer, ...members], ...walkOptions });
-  const device = createFakeDevice(backend.baseUrl);
-  device.location.setAccess(access);
-  return { viewer, host, walk, device };
+  return { viewer, host, walk, access, device: createFakeDevice(backend.baseUrl) };
 }
 
-async function openLiveMap({ viewer, walk, device }) {
+async function openLiveMap({ viewer, walk, access, device }) {
   await launchApp(backend, { user: viewer, device });
+  // Discover prompts for the permission unless it has done so before, which would precede the prompts under test.
+  act(recordLocationPrompt);
+  device.location.setAccess(access);
+  await act(refreshLocationAccess);
   await navigateTo('LiveMap', { walkId: walk.id });
 }
 
@@ -64,7 +68,22 @@ describe('following the group', () => {
 
     await pressButton(/^Test Host, host, 300 m ahead/);
 
-    expect(group.device.map.handle.centerOnPoint).toHaveBeenLastCalledWith({ lat: 57.7045, lng: 11.9602 });
+    expect(group.device.map.handle.fitCoordinates).toHaveBeenLastCalledWith([
+      [expect.closeTo(57.7042, 6), 11.9602],
+      [expect.closeTo(57.7048, 6), 11.9602],
+    ]);
+  });
+
+  it('gives a viewer who is away from the route directions to the group’s next stop', async () => {
+    const group = await createGroup();
+    group.device.location.setPosition({ lat: 57.71, lng: 11.97 });
+    await postFix(backend, group.walk, group.host, { lng: 11.9602 });
+    await openLiveMap(group);
+    await screen.findByText('Group heading to Järntorget');
+
+    await pressButton('Directions');
+
+    expect(group.device.system.openDirections).toHaveBeenCalledWith({ lat: 57.6999, lng: 11.9529 });
   });
 
   it('marks a position that is older than 2 minutes', async () => {

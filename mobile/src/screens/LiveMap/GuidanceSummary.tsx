@@ -1,17 +1,12 @@
-import { getDistanceM, MINUTE_MS } from '@sidelight/contracts';
+import { MINUTE_MS } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
 import { Icon } from '../../components/Icon.tsx';
-import { IconButton } from '../../components/IconButton.tsx';
 import { spacing } from '../../config/theme.ts';
-import { getDevice } from '../../device/device.ts';
-import { showErrorToast } from '../../stores/toastStore.ts';
 import { formatDistance, formatKilometers } from '../../utils/numberFormat.ts';
 import { RouteProgressBar } from './RouteProgressBar.tsx';
 import type { LiveWalk } from './useLiveWalk.ts';
-
-const MIN_DIRECTIONS_DISTANCE_M = 150;
 
 export function GuidanceSummary({ liveWalk }: { liveWalk: LiveWalk }): ReactElement {
   const { walk, guidance, hostText, now } = liveWalk;
@@ -20,22 +15,13 @@ export function GuidanceSummary({ liveWalk }: { liveWalk: LiveWalk }): ReactElem
   return (
     <View style={styles.summary}>
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.2} style={styles.title}>
+        <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.title}>
           {guidance.title}
-          {guidance.distanceM !== null && (
-            <AppText variant="title" color="primaryTint" maxFontSizeMultiplier={1.2} style={styles.distance}>
-              {' '}
-              {`· ${formatDistance(guidance.distanceM)}`.replaceAll(' ', '\u00A0')}
-            </AppText>
-          )}
         </AppText>
-        {isFarFromDestination(liveWalk) && (
-          <IconButton
-            icon="walk"
-            label="Walking directions"
-            variant="primary"
-            onPress={() => void getDevice().system.openDirections(guidance.destination).catch(showErrorToast)}
-          />
+        {guidance.distanceM !== null && (
+          <AppText variant="title" color="primaryTint" maxFontSizeMultiplier={1.2} style={styles.distance}>
+            {formatDistance(guidance.distanceM)}
+          </AppText>
         )}
       </View>
       {hasMeetingNote && (
@@ -55,13 +41,6 @@ export function GuidanceSummary({ liveWalk }: { liveWalk: LiveWalk }): ReactElem
       {guidance.progressM !== null && <RouteProgressBar route={walk.route} progressM={guidance.progressM} />}
     </View>
   );
-}
-
-/** A viewer who follows the route needs no directions; one who is elsewhere does. */
-function isFarFromDestination({ viewerPosition, guidance }: LiveWalk): boolean {
-  if (!viewerPosition) return true;
-  const isFollowingRoute = guidance.progressM !== null && viewerPosition.progressM !== null;
-  return !isFollowingRoute && getDistanceM(viewerPosition, guidance.destination) >= MIN_DIRECTIONS_DISTANCE_M;
 }
 
 function getProgressText({ walk, guidance, now }: LiveWalk): string {

@@ -1,6 +1,7 @@
 import { isSharingWindowOpen, isWalkActive, isWalkMember, type PublishedWalk, type Walk } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText.tsx';
 import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
 import { Divider } from '../../components/Divider.tsx';
@@ -16,7 +17,9 @@ import { LiveMapLayers } from './LiveMapLayers.tsx';
 import { formatOpeningTime } from './openingTime.ts';
 import { SharingControl } from './SharingControl.tsx';
 import { useLiveWalk } from './useLiveWalk.ts';
-import { getGroupFrame, useMapCamera } from './useMapCamera.ts';
+import { useMapCamera } from './useMapCamera.ts';
+
+const MAP_HEIGHT = 180;
 
 /** Renders nothing unless the viewer is a member of a walk that is upcoming or live. */
 export function LiveMapCard({ walk }: { walk: Walk }): ReactElement | null {
@@ -39,29 +42,35 @@ export function LiveMapCard({ walk }: { walk: Walk }): ReactElement | null {
 function OpenCard({ walk }: { walk: PublishedWalk }): ReactElement {
   const navigation = useAppNavigation();
   const liveWalk = useLiveWalk(walk);
-  const mapRef = useMapCamera(liveWalk, 'group', 0);
-  const { title, distanceM } = liveWalk.guidance;
+  const cameraProps = useMapCamera(liveWalk, 'group', MAP_HEIGHT);
+  const { title, destinationName, distanceM } = liveWalk.guidance;
   const openMap = (): void => navigation.navigate('LiveMap', { walkId: walk.id });
 
   return (
     <Card isPadded={false}>
       <View aria-hidden style={styles.map}>
-        <AppMap
-          ref={mapRef}
-          accessibilityLabel="Live map preview"
-          initialCoordinates={getGroupFrame(liveWalk)}
-          isInteractive={false}
-        >
+        <AppMap {...cameraProps} accessibilityLabel="Live map preview" isInteractive={false}>
           <LiveMapLayers liveWalk={liveWalk} isThumbnail />
         </AppMap>
         <Pressable tabIndex={-1} onPress={openMap} style={StyleSheet.absoluteFill} />
       </View>
       <View style={styles.rows}>
-        <ListRow
-          title="Live Map"
-          subtitle={distanceM === null ? title : `${title} · ${formatDistance(distanceM)}`}
-          trailing={<Button label="Open map" icon="map" size="small" onPress={openMap} />}
-        />
+        <View style={styles.header}>
+          <View accessible style={styles.headerText}>
+            <AppText variant="strong">Live Map</AppText>
+            <View style={styles.guidance}>
+              <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.destination}>
+                {distanceM === null ? title : `To ${destinationName}`}
+              </AppText>
+              {distanceM !== null && (
+                <AppText variant="caption" color="secondaryText" style={styles.distance}>
+                  · {formatDistance(distanceM)}
+                </AppText>
+              )}
+            </View>
+          </View>
+          <Button label="Open map" icon="map" size="small" onPress={openMap} />
+        </View>
         <Divider />
         <SharingControl walk={walk} />
       </View>
@@ -70,6 +79,11 @@ function OpenCard({ walk }: { walk: PublishedWalk }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 190 },
+  map: { height: MAP_HEIGHT },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  headerText: { flex: 1 },
+  guidance: { flexDirection: 'row', gap: spacing.xs },
+  destination: { flexShrink: 1 },
+  distance: { flexShrink: 0 },
   rows: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 6 },
 });

@@ -1,3 +1,4 @@
+import { getDistanceM } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -8,15 +9,20 @@ import { MAP_CREDIT_HEIGHT } from '../../components/map/AppMap.tsx';
 import { MAP_CONTROL_STYLE } from '../../components/map/mapControlStyle.ts';
 import { Touchable } from '../../components/Touchable.tsx';
 import { sizes, spacing } from '../../config/theme.ts';
+import { getDevice } from '../../device/device.ts';
 import { canReadPosition } from '../../device/location/locationAdapter.ts';
 import { useLocationAccess } from '../../hooks/useLocationAccess.ts';
+import { showErrorToast } from '../../stores/toastStore.ts';
+import type { LiveWalk } from './useLiveWalk.ts';
 
 const CONTROLS_HEIGHT = 2 * sizes.touchTarget + spacing.md;
+const MIN_DIRECTIONS_DISTANCE_M = 150;
 
 interface LiveMapControlsProps {
-  /** The controls follow the drawer's top edge. */
+  liveWalk: LiveWalk;
+  /** The controls follow the drawer's top edge up to `minTop`, from where the drawer covers them. */
   drawerTop: SharedValue<number>;
-  unreadMessageCount: number;
+  minTop: number;
   isFollowingGroup: boolean;
   onFollowGroup: () => void;
   onLocate: () => void;
@@ -24,29 +30,35 @@ interface LiveMapControlsProps {
 }
 
 export function LiveMapControls({
+  liveWalk,
   drawerTop,
-  unreadMessageCount,
+  minTop,
   isFollowingGroup,
   onFollowGroup,
   onLocate,
   onOpenChat,
 }: LiveMapControlsProps): ReactElement {
-  const hasAccess = canReadPosition(useLocationAccess());
+  const { walk, guidance, viewerPosition } = liveWalk;
+  const isAccessMissing = !canReadPosition(useLocationAccess()) && viewerPosition === null;
   const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: drawerTop.get() - CONTROLS_HEIGHT - MAP_CREDIT_HEIGHT }],
+    transform: [{ translateY: Math.max(minTop, drawerTop.get() - CONTROLS_HEIGHT - MAP_CREDIT_HEIGHT) }],
   }));
+  const openDirections = (): void => void getDevice().system.openDirections(guidance.destination).catch(showErrorToast);
 
   return (
     <Animated.View style={[styles.controls, positionStyle]}>
-      {!isFollowingGroup && <MapPill icon="people" label="Show the group" onPress={onFollowGroup} />}
-      {isFollowingGroup && !hasAccess && <MapPill icon="navigate" label="Show my distance" onPress={onLocate} />}
-      <View style={styles.buttons}>
+      <View style={styles.column}>
+        {!isFollowingGroup && <MapPill icon="people" label="Show the group" onPress={onFollowGroup} />}
+        {isFollowingGroup && isAccessMissing && <MapPill icon="navigate" label="Show my distance" onPress={onLocate} />}
+        {isFarFromDestination(liveWalk) && <MapPill icon="walk" label="Directions" onPress={openDirections} />}
+      </View>
+      <View style={styles.column}>
         <IconButton icon="locate" label="Centre on me" variant="map" onPress={onLocate} />
         <IconButton
           icon="chatbubbles"
           label="Chat"
           variant="map"
-          unreadCount={unreadMessageCount}
+          unreadCount={walk.unreadMessageCount}
           onPress={onOpenChat}
         />
       </View>
@@ -54,10 +66,17 @@ export function LiveMapControls({
   );
 }
 
+/** False for a viewer who follows the route, who needs no other directions. */
+function isFarFromDestination({ viewerPosition, guidance }: LiveWalk): boolean {
+  if (!viewerPosition) return true;
+  const isFollowingRoute = guidance.progressM !== null && viewerPosition.progressM !== null;
+  return !isFollowingRoute && getDistanceM(viewerPosition, guidance.destination) >= MIN_DIRECTIONS_DISTANCE_M;
+}
+
 function MapPill({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }): ReactElement {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.pill}>
-      <Icon name={icon} size={17} color="primaryTint" />
+      <Icon name={icon} size={18} color="primaryTint" />
       <AppText variant="label" weight="bold" maxFontSizeMultiplier={1.2}>
         {label}
       </AppText>
@@ -74,8 +93,9 @@ const styles = StyleSheet.create({
     height: CONTROLS_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-end',
+    justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  buttons: { gap: spacing.md, marginLeft: 'auto' },
+  column: { alignItems: 'flex-start', gap: spacing.md, pointerEvents: 'box-none' },
   pill: { ...MAP_CONTROL_STYLE, gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

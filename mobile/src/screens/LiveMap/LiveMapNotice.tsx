@@ -1,7 +1,9 @@
+import { onlineManager } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.tsx';
 import { Notice } from '../../components/Notice.tsx';
+import { spacing } from '../../config/theme.ts';
 import { useIsOffline } from '../../stores/connectivityStore.ts';
 import type { LiveWalk } from './useLiveWalk.ts';
 
@@ -13,8 +15,21 @@ interface LiveMapNoticeProps {
 /** Says why the map shows nobody, or only old positions. */
 export function LiveMapNotice({ liveWalk, onOpenChat }: LiveMapNoticeProps): ReactElement | null {
   const { sharerCount, snapshotQuery } = liveWalk;
+  const isOffline = useIsOffline();
 
-  if (useIsOffline()) {
+  // The socket cannot connect, but polling works.
+  if (isOffline && onlineManager.isOnline() && snapshotQuery.isSuccess) {
+    return (
+      <Notice
+        icon="cellular"
+        color="warning"
+        title="Weak signal"
+        message="Positions update less often"
+        style={styles.notice}
+      />
+    );
+  }
+  if (isOffline) {
     const message = sharerCount > 0 ? 'Showing where everyone was last seen' : 'The route is saved on your phone';
     return (
       <Notice icon="cloud-offline" color="warning" title="You’re offline" message={message} style={styles.notice} />
@@ -45,5 +60,5 @@ export function LiveMapNotice({ liveWalk, onOpenChat }: LiveMapNoticeProps): Rea
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: 8 },
+  notice: { padding: spacing.sm },
 });

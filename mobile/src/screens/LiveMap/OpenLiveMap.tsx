@@ -17,11 +17,11 @@ import { LiveMapNotice } from './LiveMapNotice.tsx';
 import { LiveMapTopBar } from './LiveMapTopBar.tsx';
 import { LocationBlockedSheet } from './LocationBlockedSheet.tsx';
 import { SharingControl } from './SharingControl.tsx';
-import { getGroupFrame, useMapCamera, type CameraTarget } from './useMapCamera.ts';
+import { useMapCamera, type CameraTarget } from './useMapCamera.ts';
 import { useLiveWalk } from './useLiveWalk.ts';
 
 const ESTIMATED_COLLAPSED_HEIGHT = 155;
-const EXPANDED_WINDOW_FRACTION = 0.52;
+const EXPANDED_WINDOW_FRACTION = 0.48;
 
 /** The Live Map while the sharing window is open. */
 export function OpenLiveMap({ walk }: { walk: PublishedWalk }): ReactElement {
@@ -32,6 +32,7 @@ export function OpenLiveMap({ walk }: { walk: PublishedWalk }): ReactElement {
   const [isBlockedSheetOpen, setIsBlockedSheetOpen] = useState(false);
 
   const [noticeHeight, setNoticeHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
   const [collapsedHeight, setCollapsedHeight] = useState(ESTIMATED_COLLAPSED_HEIGHT);
   const [isExpanded, setIsExpanded] = useState(false);
   const drawerTop = useSharedValue(0);
@@ -40,7 +41,7 @@ export function OpenLiveMap({ walk }: { walk: PublishedWalk }): ReactElement {
   const windowHeight = useWindowDimensions().height;
   const expandedHeight = Math.max(Math.round(windowHeight * EXPANDED_WINDOW_FRACTION), collapsedHeight + sizes.field);
   const insets = { top: topBarHeight + noticeHeight, bottom: isExpanded ? expandedHeight : collapsedHeight };
-  const mapRef = useMapCamera(liveWalk, cameraTarget, insets.top + insets.bottom);
+  const cameraProps = useMapCamera(liveWalk, cameraTarget, windowHeight - footerHeight - insets.top - insets.bottom);
 
   const selectWalker = useCallback((userId: string, point: Point) => {
     setSelectedUserId(userId);
@@ -64,9 +65,8 @@ export function OpenLiveMap({ walk }: { walk: PublishedWalk }): ReactElement {
     <View style={styles.screen}>
       <View style={styles.mapArea}>
         <AppMap
-          ref={mapRef}
+          {...cameraProps}
           accessibilityLabel="Live map"
-          initialCoordinates={getGroupFrame(liveWalk)}
           insets={insets}
           onPress={() => setSelectedUserId(null)}
           onPanStart={() => setCameraTarget(null)}
@@ -74,8 +74,9 @@ export function OpenLiveMap({ walk }: { walk: PublishedWalk }): ReactElement {
           <LiveMapLayers liveWalk={liveWalk} selectedUserId={selectedUserId} onSelect={selectWalker} />
         </AppMap>
         <LiveMapControls
+          liveWalk={liveWalk}
           drawerTop={drawerTop}
-          unreadMessageCount={walk.unreadMessageCount}
+          minTop={insets.top + spacing.xs}
           isFollowingGroup={cameraTarget === 'group'}
           onFollowGroup={followGroup}
           onLocate={() => void locateViewer()}
@@ -100,7 +101,10 @@ export function OpenLiveMap({ walk }: { walk: PublishedWalk }): ReactElement {
           onSelect={selectWalker}
         />
       </View>
-      <View style={[styles.footer, { paddingBottom }]}>
+      <View
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom }]}
+      >
         <Divider />
         <SharingControl walk={walk} />
       </View>

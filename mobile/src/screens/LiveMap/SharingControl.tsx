@@ -28,7 +28,7 @@ export function SharingControl({ walk }: { walk: PublishedWalk }): ReactElement 
     if (isOn) return status.interruptionText ?? `Stops at ${formatEndTime(walk)}`;
     if (isBusy) return 'Waiting for your phone…';
     if (status) return 'Stops sharing on your other walk';
-    return isHost ? 'Late arrivals look for the host first' : 'Let the group see where you are';
+    return isHost ? 'Help late arrivals find you' : 'Help the group find you';
   }
 
   return (

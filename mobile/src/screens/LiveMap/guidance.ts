@@ -12,6 +12,7 @@ import { formatLastSeen, NEARBY_DISTANCE_M, type ViewerPosition, type Walker } f
 export interface Guidance {
   title: string;
   destination: Point;
+  destinationName: string;
   /** Along the route for a viewer who is on it, otherwise in a straight line. Null on arrival or without a position. */
   distanceM: number | null;
   /** The viewer's progress, or the group's for a viewer who is not on the route. */
@@ -44,23 +45,23 @@ export function getGuidance(
   now: Date,
 ): Guidance {
   const { meetingPoint, route } = walk;
-  const meetingPointName = meetingPoint.name || meetingPoint.address;
-
-  function createDirectGuidance(title: string, destination: Point, progressM: number | null = null): Guidance {
-    const distanceM = viewerPosition && getDistanceM(viewerPosition, destination);
-    return { title, destination, distanceM, progressM };
+  const hasStarted = now >= new Date(walk.startAt);
+  if (hasStarted && viewerPosition && viewerPosition.progressM !== null) {
+    return getRouteGuidance(route, viewerPosition.progressM);
+  }
+  if (hasStarted && groupProgressM !== null) {
+    const guidance = getRouteGuidance(route, groupProgressM);
+    const title = `Group ${guidance.distanceM === null ? 'is at' : 'heading to'} ${guidance.destinationName}`;
+    return { ...guidance, title, distanceM: viewerPosition && getDistanceM(viewerPosition, guidance.destination) };
   }
 
-  if (now < new Date(walk.startAt)) {
-    const guidance = createDirectGuidance(`Meet at ${meetingPointName}`, meetingPoint);
-    const hasArrived = guidance.distanceM !== null && guidance.distanceM < NEARBY_DISTANCE_M;
-    return hasArrived ? { ...guidance, title: 'You’re at the meeting point', distanceM: null } : guidance;
+  const destinationName = meetingPoint.name || meetingPoint.address;
+  const distanceM = viewerPosition && getDistanceM(viewerPosition, meetingPoint);
+  const target = { destination: meetingPoint, destinationName, progressM: null };
+  if (distanceM !== null && distanceM < NEARBY_DISTANCE_M) {
+    return { ...target, title: 'You’re at the meeting point', distanceM: null };
   }
-  if (viewerPosition && viewerPosition.progressM !== null) return getRouteGuidance(route, viewerPosition.progressM);
-  if (groupProgressM === null) return createDirectGuidance(`Started at ${meetingPointName}`, meetingPoint);
-
-  const { stopName, point } = getNextTarget(route, groupProgressM);
-  return createDirectGuidance(`Group heading to ${stopName ?? 'the finish'}`, point, groupProgressM);
+  return { ...target, title: `${hasStarted ? 'Started' : 'Meet'} at ${destinationName}`, distanceM };
 }
 
 /** How far the host is. The host is told instead how far the group has spread. */
@@ -81,9 +82,8 @@ export function describeHost(walkers: Walker[], isViewerHost: boolean): string {
 function getRouteGuidance(route: Route, progressM: number): Guidance {
   const { stopName, point, distanceM } = getNextTarget(route, progressM);
   const remainingM = distanceM - progressM;
-  if (remainingM < NEARBY_DISTANCE_M) {
-    return { title: `You’re at ${stopName ?? 'the finish'}`, destination: point, distanceM: null, progressM };
-  }
-  const title = stopName === null ? 'To the finish' : `Next stop: ${stopName}`;
-  return { title, destination: point, distanceM: remainingM, progressM };
+  const target = { destination: point, destinationName: stopName ?? 'the finish', progressM };
+  if (remainingM < NEARBY_DISTANCE_M)
+    return { ...target, title: `You’re at ${target.destinationName}`, distanceM: null };
+  return { ...target, title: stopName === null ? 'To the finish' : `Next stop: ${stopName}`, distanceM: remainingM };
 }

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import type { LocationAccess } from '../../device/location/locationAdapter.ts';
 import { useLocationAccess } from '../../hooks/useLocationAccess.ts';
 import { useIsOffline } from '../../stores/connectivityStore.ts';
@@ -31,7 +32,8 @@ function getInterruptionText(
 ): string | null {
   if (!access.isServiceEnabled) return 'Paused: location is switched off';
   if (access.foreground !== 'granted') return 'Paused: location isn’t allowed';
+  // Fixes can arrive over HTTP while the socket, by which `isOffline` judges the network, cannot connect.
+  if (delivery === 'accepted' && onlineManager.isOnline()) return null;
   if (isOffline) return 'Resumes when you’re back online';
-  if (delivery === 'failed') return 'Weak signal, still trying';
-  return delivery === 'pending' ? 'Finding your position…' : null;
+  return delivery === 'failed' ? 'Weak signal, still trying' : 'Finding your position…';
 }

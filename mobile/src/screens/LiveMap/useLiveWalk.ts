@@ -1,4 +1,4 @@
-import { getElapsedFraction, getGroupProgressM, type PublishedWalk } from '@sidelight/contracts';
+import { getElapsedFraction, getGroupProgressM, isFixStale, type PublishedWalk } from '@sidelight/contracts';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useFixSnapshot } from '../../api/fixes.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
@@ -27,13 +27,15 @@ export function useLiveWalk(walk: PublishedWalk): LiveWalk {
   const snapshotQuery = useFixSnapshot(walk.id);
   const fixes = useWalkFixes(walk.id);
 
+  const ownFix = fixes.get(viewerId);
+  const freshOwnFix = ownFix && !isFixStale(ownFix, now) ? ownFix : null;
   const groupProgressM = getGroupProgressM([...fixes.values()], walk.hostId, now);
   const trackedPosition = useViewerPosition(walk.route.geometry, {
     // The server has followed a sharing viewer while their phone was locked.
-    groupDistanceM: fixes.get(viewerId)?.progressM ?? groupProgressM,
+    groupDistanceM: freshOwnFix?.progressM ?? groupProgressM,
     elapsedFraction: getElapsedFraction(walk, now),
   });
-  const viewerPosition = trackedPosition ?? fixes.get(viewerId) ?? null;
+  const viewerPosition = trackedPosition ?? freshOwnFix;
   const walkers = getWalkers(walk, fixes, { id: viewerId, position: viewerPosition }, now);
 
   return {

@@ -6,36 +6,24 @@ import type { LiveWalk } from './useLiveWalk.ts';
 const REFIT_INTERVAL_MS = 20 * SECOND_MS;
 /** Someone further than this from the destination, such as still at home, would zoom the map out too far. */
 const MAX_FRAMED_DISTANCE_M = 3000;
-/** About 65 m. */
-const MIN_FRAME_RADIUS_DEGREES = 0.0006;
+/** In a lower map the avatars of a whole group would cover each other. */
+const MIN_HEIGHT_FOR_WHOLE_GROUP = 340;
+/** About 30 m. */
+const POINT_FRAME_RADIUS_DEGREES = 0.0003;
 
 /** Null after the user has moved the map. */
 export type CameraTarget = 'group' | Point | null;
 
-/** The group, the viewer and their destination; the whole route while no one else has a fresh position nearby. */
-export function getGroupFrame({ walk, walkers, viewerPosition, guidance }: LiveWalk): Coordinate[] {
-  const { lat, lng } = guidance.destination;
-  const isInRange = (point: Point | null): point is Point =>
-    point !== null && getDistanceM(point, guidance.destination) < MAX_FRAMED_DISTANCE_M;
-
-  const groupPoints = walkers.map(({ fix, isStale }): Point | null => (isStale ? null : fix)).filter(isInRange);
-  const viewerPoints = isInRange(viewerPosition) ? [viewerPosition] : [];
-  return [
-    ...(groupPoints.length > 0 ? groupPoints.map(toCoordinate) : walk.route.geometry),
-    ...viewerPoints.map(toCoordinate),
-    [lat - MIN_FRAME_RADIUS_DEGREES, lng],
-    [lat + MIN_FRAME_RADIUS_DEGREES, lng],
-  ];
+interface MapCameraProps {
+  ref: RefObject<MapHandle | null>;
+  initialCoordinates: Coordinate[];
 }
 
-/** Keeps `target` in view. `coveredHeight` is the sum of the map's insets, which move the centre of the view. */
-export function useMapCamera(
-  liveWalk: LiveWalk,
-  target: CameraTarget,
-  coveredHeight: number,
-): RefObject<MapHandle | null> {
+/** The props that make an `AppMap` keep `target` in view. `visibleHeight` is the map's height between its insets. */
+export function useMapCamera(liveWalk: LiveWalk, target: CameraTarget, visibleHeight: number): MapCameraProps {
   const mapRef = useRef<MapHandle>(null);
-  const fitGroup = useEffectEvent(() => mapRef.current?.fitCoordinates(getGroupFrame(liveWalk)));
+  const groupFrame = getGroupFrame(liveWalk, visibleHeight);
+  const fitGroup = useEffectEvent(() => mapRef.current?.fitCoordinates(groupFrame));
   const hasViewerPosition = liveWalk.viewerPosition !== null;
 
   useEffect(() => {
@@ -43,11 +31,35 @@ export function useMapCamera(
     fitGroup();
     const timer = setInterval(() => fitGroup(), REFIT_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [target, coveredHeight, hasViewerPosition, liveWalk.sharerCount]);
+  }, [target, visibleHeight, hasViewerPosition, liveWalk.sharerCount]);
 
   useEffect(() => {
-    if (target !== 'group' && target !== null) mapRef.current?.centerOnPoint(target);
-  }, [target, coveredHeight]);
+    if (target !== 'group' && target !== null) mapRef.current?.fitCoordinates(getPointFrame(target));
+  }, [target, visibleHeight]);
 
-  return mapRef;
+  return { ref: mapRef, initialCoordinates: groupFrame };
+}
+
+function getPointFrame({ lat, lng }: Point): Coordinate[] {
+  return [
+    [lat - POINT_FRAME_RADIUS_DEGREES, lng],
+    [lat + POINT_FRAME_RADIUS_DEGREES, lng],
+  ];
+}
+
+/**
+ * The viewer with the group and their destination, or with the whole route while nobody else has a fresh position
+ * nearby. A low map shows the viewer with one point: the host, else the nearest walker, else the destination.
+ */
+function getGroupFrame({ walk, walkers, viewerPosition, guidance }: LiveWalk, visibleHeight: number): Coordinate[] {
+  const isInRange = (point: Point | null): point is Point =>
+    point !== null && getDistanceM(point, guidance.destination) < MAX_FRAMED_DISTANCE_M;
+
+  const viewerFrame = isInRange(viewerPosition) ? [toCoordinate(viewerPosition)] : [];
+  const walkerPoints = walkers.map(({ fix, isStale }): Point | null => (isStale ? null : fix)).filter(isInRange);
+  if (visibleHeight < MIN_HEIGHT_FOR_WHOLE_GROUP) {
+    return [...viewerFrame, toCoordinate(walkerPoints[0] ?? guidance.destination)];
+  }
+  if (walkerPoints.length === 0) return [...viewerFrame, ...walk.route.geometry];
+  return [...viewerFrame, ...walkerPoints.map(toCoordinate), toCoordinate(guidance.destination)];
 }
