@@ -12,7 +12,7 @@ import {
   searchConnections,
   selectPersonMenuItem,
 } from '../support/connectionScreens.ts';
-import { getButton, pressButton } from '../support/controls.ts';
+import { getButton, pressButton, selectTab } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('a person found by camera and walk receives an invitation that opens the walk', async ({ openApp, backend }) => {
@@ -27,6 +27,7 @@ test('a person found by camera and walk receives an invitation that opens the wa
   await pressButton(mayaPage, 'Theo Lindqvist, 1 walk. Matches Leica, Night trams');
   await pressButton(mayaPage, 'Invite to a walk');
   await pressButton(mayaPage, 'Invite to Bridges after dark');
+  await selectTab(theoPage, 'My Walks');
   await pressButton(theoPage, 'Notifications, 1 unread');
   await theoPage.getByRole('button', { name: 'Maya invited you' }).first().click();
 

@@ -10,7 +10,7 @@ export const ENDED_WALKS_SQL = `
     AND walks.status = 'published' AND walks.end_at <= $2`;
 
 /** SQL query with one row per walk of `ENDED_WALKS_SQL` and other member, whose id is in `user_id`. */
-export const SHARED_WALKS_SQL = `
+const SHARED_WALKS_SQL = `
   SELECT members.user_id, ended_walks.*
   FROM (${ENDED_WALKS_SQL}) AS ended_walks
   JOIN participations AS members ON members.walk_id = ended_walks.id AND members.state = 'confirmed'

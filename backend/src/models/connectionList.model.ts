@@ -5,7 +5,7 @@ import { SEARCH_TABLES_SQL } from './connectionSearch.model.ts';
 import { toUserSummary, USER_SUMMARY_JSON, type UserSummaryRow } from './userSummary.model.ts';
 
 /** Rows are ordered by these fields, all ascending. */
-export interface ConnectionSortKey {
+interface ConnectionSortKey {
   /** True when a search word matches outside the name, which ranks the row after the matches by name. */
   isIndirectMatch: boolean;
   sortValue: number;
