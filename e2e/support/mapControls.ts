@@ -26,7 +26,7 @@ export const HAGA_ROUTE = {
   ],
 };
 
-export function openMapField(page, fieldLabel) {
+function openMapField(page, fieldLabel) {
   return page.getByRole('button', { name: new RegExp(`^${fieldLabel}, `) }).click();
 }
 
