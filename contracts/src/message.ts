@@ -54,6 +54,8 @@ export interface ChatServerEvents {
   'chat:removed': (event: { walkId: string; messageId: string }) => void;
 }
 
+export type MessageAcknowledgement = Message | { error: ApiErrorBody };
+
 export interface ChatClientEvents {
-  'chat:send': (input: MessageInput, acknowledge: (result: Message | { error: ApiErrorBody }) => void) => void;
+  'chat:send': (input: MessageInput, acknowledge: (result: MessageAcknowledgement) => void) => void;
 }

@@ -1,3 +1,4 @@
+import type { MessageAcknowledgement } from '@sidelight/contracts';
 import { addCachedMessage } from '../api/messages.ts';
 import { openScreen } from '../navigation/externalNavigation.ts';
 import { isChatOpen } from '../navigation/isChatOpen.ts';
@@ -51,7 +52,10 @@ async function sendPendingMessage(socket: AppSocket, { walkId, clientId, body }:
   const result = await socket
     .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
     .emitWithAck('chat:send', { walkId, clientId, body })
-    .catch(() => null);
+    .then(
+      (acknowledgement: MessageAcknowledgement) => acknowledgement,
+      () => null,
+    );
   if (!result) return false;
 
   if ('error' in result) {
