@@ -46,8 +46,9 @@ function readSetting(value: unknown): number | undefined {
 /** "Nikon Z 6" for the make "NIKON CORPORATION" and the model "NIKON Z 6". */
 function formatCameraName(make: string | undefined, model: string | undefined): string | undefined {
   if (!make || !model) return model;
-  const [brand] = make.split(/[ ,]/);
+  const makeWords = make.split(/,? /);
+  const modelPrefix = makeWords.find((word) => model.toLowerCase().startsWith(word.toLowerCase()));
+  const brand = modelPrefix ?? makeWords[0];
   const brandName = brand.length <= MAX_ACRONYM_LENGTH ? brand : brand[0].toUpperCase() + brand.slice(1).toLowerCase();
-  const hasBrandPrefix = model.toLowerCase().startsWith(brand.toLowerCase());
-  return hasBrandPrefix ? brandName + model.slice(brand.length) : `${brandName} ${model}`;
+  return modelPrefix ? brandName + model.slice(brand.length) : `${brandName} ${model}`;
 }

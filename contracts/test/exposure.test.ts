@@ -8,6 +8,7 @@ it.each([
   ['OLYMPUS IMAGING CORP.  ', 'E-M5            ', 'Olympus E-M5'],
   ['OM Digital Solutions', 'OM-1', 'OM-1'],
   ['samsung', 'SM-S906U', 'Samsung SM-S906U'],
+  ['EASTMAN KODAK COMPANY', 'KODAK CX7530', 'Kodak CX7530'],
   ['DJI', 'FC3582', 'DJI FC3582'],
   [undefined, 'EZ Controller', 'EZ Controller'],
 ])('names the make %j with the model %j "%s"', (Make, Model, expectedName) => {

@@ -9,7 +9,7 @@ import { findPhotoRecord, type PhotoRecord } from '../models/photo.model.ts';
 import { lockWalkRow, type WalkRecord } from '../models/walk.model.ts';
 import { assertIsMember, getVisibleWalk } from './walkAccess.service.ts';
 
-export interface AlbumAccess {
+interface AlbumAccess {
   walk: WalkRecord;
   viewer: AlbumViewer;
 }

@@ -3,13 +3,13 @@ export interface Size {
   height: number;
 }
 
-export interface Offset {
+interface Offset {
   x: number;
   y: number;
 }
 
 /** A translation in points, applied after scaling about the viewport's centre. */
-export interface ZoomTransform extends Offset {
+interface ZoomTransform extends Offset {
   scale: number;
 }
 
