@@ -215,7 +215,7 @@ describe('after an offline cold start', () => {
   it('shows the last Discover list although the phone has moved', async () => {
     await createPublishedWalk(backend);
     await launchApp(backend, { user, device });
-    await screen.findByText('Harbour light');
+    await waitUntilStored('queryCache', 'Harbour light');
     await waitUntilStored('discover', 'Göteborg');
     device.location.setPosition(OSLO);
 

@@ -82,7 +82,7 @@ function JoinedLiveWalk({ walk }: { walk: PublishedWalkSummary }): ReactElement 
     <View style={styles.liveWalk}>
       <LiveWalkCard
         walk={walk}
-        subtitle={`Until ${formatEndTime(walk)} · ${attendance}`}
+        subtitle={`Until ${formatEndTime(walk)}\n${attendance}`}
         action={
           <Button
             label="Open map"
