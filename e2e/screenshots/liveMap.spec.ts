@@ -68,6 +68,7 @@ test('following the group', async ({ openApp, backend }) => {
   await postGroupFixes(backend, group);
   const page = await openApp({ path: `/#/w/${group.walk.id}`, ...createViewerOptions(group, UNASKED_ACCESS) });
   await page.getByText('Help the group find you').waitFor();
+  await page.waitForLoadState('networkidle');
   await captureScreen(page, 'live-map/card-invitation');
 
   await pressButton(page, 'Open map');
@@ -176,6 +177,15 @@ test('unavailable states', async ({ openApp, backend }) => {
   await host.post(`/walks/${walk.id}/cancel`, {});
   await hostPage.getByText('no positions were kept').waitFor();
   await captureScreen(hostPage, 'live-map/cancelled');
+});
+
+test('weak signal', async ({ openApp, backend }) => {
+  const group = await createGroup(backend);
+  await postGroupFixes(backend, group);
+  const preparePage = (newPage) => newPage.routeWebSocket(/socket\.io/, (webSocket) => webSocket.close());
+  const page = await openLiveMap(openApp, group.walk, { ...createViewerOptions(group), preparePage });
+  await page.getByText('Positions update less often').waitFor();
+  await captureScreen(page, 'live-map/weak-signal');
 });
 
 test('100 people', async ({ openApp, backend }) => {

@@ -1,6 +1,8 @@
 import { HOUR_MS, SECOND_MS } from '@sidelight/contracts';
 import { describe, expect, it } from 'vitest';
+import { runInTransaction } from '../../src/database/pool.ts';
 import { recordFix } from '../../src/services/location.service.ts';
+import { suspendUser } from '../../src/services/moderation.service.ts';
 import { createBlock, createLiveWalk, createParticipation, createTestUser } from '../support/factories.ts';
 import { createFixInput, fetchFixes, postFix } from '../support/fixes.ts';
 import { setUpTestServer } from '../support/testServer.ts';
@@ -82,6 +84,16 @@ describe('removing a fix', () => {
 
     expect(await fetchFixes(group.walk, group.viewer)).toEqual([]);
     await expect.poll(() => getRemovedIds(group.viewerSocket)).toEqual([group.sharer.id]);
+  });
+
+  it('removes the avatar of a suspended user', async () => {
+    const { sharer, viewerSocket } = await createSharingGroup();
+
+    await runInTransaction(server.databasePool, (client) =>
+      suspendUser(client, sharer.id, server.clock.getCurrentTime()),
+    );
+
+    await expect.poll(() => getRemovedIds(viewerSocket)).toEqual([sharer.id]);
   });
 
   it('keeps nothing of a walk in memory after its end', async () => {

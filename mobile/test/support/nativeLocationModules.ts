@@ -49,7 +49,7 @@ beforeEach(() => {
 });
 
 /** Loads the app's modules again and defines the task, as the entry file does. No UI is mounted. */
-export function launchHeadless(backend) {
+function launchHeadless(backend) {
   let modules;
   jest.isolateModules(() => {
     const { nativeLocation: location } = require('../../src/device/location/nativeLocation.ts');

@@ -17,7 +17,7 @@ export interface DevicePosition extends Point {
 }
 
 /** Receives a batch of positions in no fixed order. The batch is empty when the system reported an error. */
-export type BackgroundTask = (positions: DevicePosition[]) => Promise<void>;
+type BackgroundTask = (positions: DevicePosition[]) => Promise<void>;
 
 export interface LocationAdapter {
   getAccess: () => Promise<LocationAccess>;

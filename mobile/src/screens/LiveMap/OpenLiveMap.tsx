@@ -21,7 +21,8 @@ import { useMapCamera, type CameraTarget } from './useMapCamera.ts';
 import { useLiveWalk } from './useLiveWalk.ts';
 
 const ESTIMATED_COLLAPSED_HEIGHT = 155;
-const EXPANDED_WINDOW_FRACTION = 0.48;
+const EXPANDED_MAP_FRACTION = 0.55;
+const MIN_LIST_HEIGHT = 2 * sizes.field;
 
 /** The Live Map while the sharing window is open. */
 export function OpenLiveMap({ walk }: { walk: PublishedWalk }): ReactElement {
@@ -32,16 +33,15 @@ export function OpenLiveMap({ walk }: { walk: PublishedWalk }): ReactElement {
   const [isBlockedSheetOpen, setIsBlockedSheetOpen] = useState(false);
 
   const [noticeHeight, setNoticeHeight] = useState(0);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [mapHeight, setMapHeight] = useState(useWindowDimensions().height);
   const [collapsedHeight, setCollapsedHeight] = useState(ESTIMATED_COLLAPSED_HEIGHT);
   const [isExpanded, setIsExpanded] = useState(false);
   const drawerTop = useSharedValue(0);
   const topBarHeight = useMapTopBarHeight();
   const paddingBottom = useBottomPadding() - spacing.sm;
-  const windowHeight = useWindowDimensions().height;
-  const expandedHeight = Math.max(Math.round(windowHeight * EXPANDED_WINDOW_FRACTION), collapsedHeight + sizes.field);
+  const expandedHeight = Math.max(Math.round(mapHeight * EXPANDED_MAP_FRACTION), collapsedHeight + MIN_LIST_HEIGHT);
   const insets = { top: topBarHeight + noticeHeight, bottom: isExpanded ? expandedHeight : collapsedHeight };
-  const cameraProps = useMapCamera(liveWalk, cameraTarget, windowHeight - footerHeight - insets.top - insets.bottom);
+  const cameraProps = useMapCamera(liveWalk, cameraTarget, mapHeight - insets.top - insets.bottom);
 
   const selectWalker = useCallback((userId: string, point: Point) => {
     setSelectedUserId(userId);
@@ -63,7 +63,10 @@ export function OpenLiveMap({ walk }: { walk: PublishedWalk }): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <View style={styles.mapArea}>
+      <View
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setMapHeight(layout.height)}
+        style={styles.mapArea}
+      >
         <AppMap
           {...cameraProps}
           accessibilityLabel="Live map"
@@ -101,10 +104,7 @@ export function OpenLiveMap({ walk }: { walk: PublishedWalk }): ReactElement {
           onSelect={selectWalker}
         />
       </View>
-      <View
-        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-        style={[styles.footer, { paddingBottom }]}
-      >
+      <View style={[styles.footer, { paddingBottom }]}>
         <Divider />
         <SharingControl walk={walk} />
       </View>

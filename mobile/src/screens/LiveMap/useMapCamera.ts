@@ -1,4 +1,4 @@
-import { getDistanceM, SECOND_MS, toCoordinate, type Coordinate, type Point } from '@sidelight/contracts';
+import { getBounds, getDistanceM, SECOND_MS, toCoordinate, type Coordinate, type Point } from '@sidelight/contracts';
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { MapHandle } from '../../device/map/mapAdapter.ts';
 import type { LiveWalk } from './useLiveWalk.ts';
@@ -8,6 +8,8 @@ const REFIT_INTERVAL_MS = 20 * SECOND_MS;
 const MAX_FRAMED_DISTANCE_M = 3000;
 /** In a lower map the avatars of a whole group would cover each other. */
 const MIN_HEIGHT_FOR_WHOLE_GROUP = 340;
+/** Extends the frame to the south, which keeps its content above the floating controls. */
+const CONTROLS_MARGIN_FRACTION = 0.2;
 /** About 30 m. */
 const POINT_FRAME_RADIUS_DEGREES = 0.0003;
 
@@ -60,6 +62,9 @@ function getGroupFrame({ walk, walkers, viewerPosition, guidance }: LiveWalk, vi
   if (visibleHeight < MIN_HEIGHT_FOR_WHOLE_GROUP) {
     return [...viewerFrame, toCoordinate(walkerPoints[0] ?? guidance.destination)];
   }
-  if (walkerPoints.length === 0) return [...viewerFrame, ...walk.route.geometry];
-  return [...viewerFrame, ...walkerPoints.map(toCoordinate), toCoordinate(guidance.destination)];
+
+  const groupFrame = walkerPoints.length > 0 ? walkerPoints.map(toCoordinate) : walk.route.geometry;
+  const frame = [...viewerFrame, ...groupFrame, toCoordinate(guidance.destination)];
+  const { south, north, west } = getBounds(frame);
+  return [...frame, [south - (north - south) * CONTROLS_MARGIN_FRACTION, west]];
 }
