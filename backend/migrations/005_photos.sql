@@ -20,11 +20,12 @@ CREATE TABLE comments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   photo_id uuid NOT NULL REFERENCES photos ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users,
+  client_id uuid,
   body text NOT NULL CHECK (char_length(body) BETWEEN 1 AND 500),
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX comments_photo_index ON comments (photo_id, created_at, id);
-CREATE INDEX comments_user_index ON comments (user_id);
+CREATE UNIQUE INDEX comments_user_index ON comments (user_id, photo_id, client_id);
 
 -- The file deletion job looks up whether a walk still uses a file.
 CREATE INDEX walks_cover_file_index ON walks (cover_file_id) WHERE cover_file_id IS NOT NULL;

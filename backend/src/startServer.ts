@@ -1,13 +1,15 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Router } from 'express';
 import { createApp } from './app.ts';
 import type { ServerDependencies, ServiceContext } from './context.ts';
+import { subscribeToInterruptedQueries } from './database/pool.ts';
+import { createHttpServer } from './httpServer.ts';
 import { startJobRunner } from './jobs/jobRunner.ts';
-import { createLocationFixStore } from './live/locationFixStore.ts';
+import { LocationFixStore } from './live/locationFixStore.ts';
 import { startLocationBroadcast } from './live/locationBroadcast.ts';
 import { createMediaStorage } from './media/mediaStorage.ts';
+import { resetRealtimeAccess } from './services/realtimeAccess.service.ts';
 import { createRealtimePublisher } from './sockets/realtimePublisher.ts';
 import { createSocketServer, registerSocketHandlers } from './sockets/socketServer.ts';
 
@@ -27,11 +29,14 @@ export async function startServer(dependencies: ServerDependencies, leadingRoute
   const context: ServiceContext = {
     ...dependencies,
     mediaStorage: await createMediaStorage(settings.mediaDirectory),
-    locationFixStore: createLocationFixStore(),
+    locationFixStore: new LocationFixStore(),
     realtimePublisher: createRealtimePublisher(socketServer),
   };
 
-  const httpServer = createServer(createApp(context, leadingRouter));
+  // The interrupted statement may have committed, in which case its service never announced the change.
+  subscribeToInterruptedQueries(context.databasePool, () => resetRealtimeAccess(context));
+
+  const { httpServer, closeHttpServer } = createHttpServer(createApp(context, leadingRouter));
   registerSocketHandlers(context, socketServer);
   socketServer.attach(httpServer);
   await once(httpServer.listen(settings.port, settings.host), 'listening');
@@ -40,9 +45,7 @@ export async function startServer(dependencies: ServerDependencies, leadingRoute
 
   async function stopServer(): Promise<void> {
     stopLocationBroadcast();
-    const shutdownTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    await socketServer.close();
-    clearTimeout(shutdownTimer);
+    await Promise.all([socketServer.close(), closeHttpServer(SHUTDOWN_TIMEOUT_MS)]);
     await stopJobRunner();
     await context.mediaStorage.close();
   }

@@ -84,7 +84,9 @@ export type PhotoListQuery = z.infer<typeof photoListQuerySchema>;
 
 export const commentInputSchema = z.object({
   body: createTextSchema({ label: 'Your comment', minLength: 1, maxLength: MAX_COMMENT_LENGTH, isMultiline: true }),
+  clientId: idSchema.optional(),
 });
+export type CommentInput = z.infer<typeof commentInputSchema>;
 
 /** An album accepts photos from `startAt` on, with no end, unless the walk is cancelled. */
 export function isAlbumOpen(walk: WalkTiming, now: Date): boolean {

@@ -26,6 +26,10 @@ export class LiveWalkCache {
     this.queries.delete(walkId);
   }
 
+  invalidateAllWalks(): void {
+    this.queries.clear();
+  }
+
   private startQuery(database: Database, walkId: string): Promise<LiveWalk | null> {
     const query = findLiveWalk(database, walkId);
     this.queries.set(walkId, query);

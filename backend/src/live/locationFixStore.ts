@@ -72,7 +72,3 @@ export class LocationFixStore {
     this.sharersByWalkId.delete(walkId);
   }
 }
-
-export function createLocationFixStore(): LocationFixStore {
-  return new LocationFixStore();
-}

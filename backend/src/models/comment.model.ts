@@ -6,11 +6,12 @@ import { toUserSummary, USER_SUMMARY_JSON, type UserSummaryRow } from './userSum
 interface NewComment {
   photoId: string;
   userId: string;
+  clientId?: string;
   body: string;
   createdAt: Date;
 }
 
-interface CommentRow extends NewComment {
+interface CommentRow extends Omit<NewComment, 'clientId'> {
   id: string;
   author: UserSummaryRow;
 }
@@ -49,13 +50,25 @@ export async function findComment(database: Database, commentId: string): Promis
   return rows.length > 0 ? toComment(rows[0]) : null;
 }
 
+export async function findCommentByClientId(
+  database: Database,
+  { photoId, userId, clientId }: { photoId: string; userId: string; clientId: string },
+): Promise<PhotoComment | null> {
+  const { rows } = await database.query<CommentRow>(
+    `SELECT ${COMMENT_COLUMNS} FROM comments JOIN users ON users.id = comments.user_id
+     WHERE comments.photo_id = $1 AND comments.user_id = $2 AND comments.client_id = $3`,
+    [photoId, userId, clientId],
+  );
+  return rows.length > 0 ? toComment(rows[0]) : null;
+}
+
 export async function insertComment(database: Database, comment: NewComment): Promise<PhotoComment> {
   const { rows } = await database.query<CommentRow>(
     `WITH inserted AS (
-       INSERT INTO comments (photo_id, user_id, body, created_at) VALUES ($1, $2, $3, $4) RETURNING *
+       INSERT INTO comments (photo_id, user_id, client_id, body, created_at) VALUES ($1, $2, $3, $4, $5) RETURNING *
      )
      SELECT ${COMMENT_COLUMNS} FROM inserted AS comments JOIN users ON users.id = comments.user_id`,
-    [comment.photoId, comment.userId, comment.body, comment.createdAt],
+    [comment.photoId, comment.userId, comment.clientId, comment.body, comment.createdAt],
   );
   return toComment(rows[0]);
 }

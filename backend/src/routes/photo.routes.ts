@@ -44,8 +44,8 @@ export function createPhotoRoutes(context: ServiceContext): Router {
 
   router.post('/photos/:photoId/comments', async (request, response) => {
     const photoId = parseIdParameter(request, 'photoId');
-    const { body } = commentInputSchema.parse(request.body);
-    response.status(201).json(await addComment(context, photoId, request.session.userId, body));
+    const input = commentInputSchema.parse(request.body);
+    response.status(201).json(await addComment(context, photoId, request.session.userId, input));
   });
 
   router.delete('/comments/:commentId', async (request, response) => {

@@ -7,6 +7,7 @@ import { selectBlockedUserIds, type AlbumViewer } from '../models/albumViewer.mo
 import { selectBlockerIds } from '../models/block.model.ts';
 import { findPhotoRecord, type PhotoRecord } from '../models/photo.model.ts';
 import { lockWalkRow, type WalkRecord } from '../models/walk.model.ts';
+import { publishAfterCommit } from './realtimeAccess.service.ts';
 import { assertIsMember, getVisibleWalk } from './walkAccess.service.ts';
 
 interface AlbumAccess {
@@ -60,9 +61,11 @@ export async function publishAlbumChange(
   walk: WalkRecord,
   { photoId, authorId }: { photoId: string; authorId: string },
 ): Promise<void> {
-  const blockerIds = await selectBlockerIds(context.databasePool, authorId);
-  const excludedUserIds = blockerIds.filter((blockerId) => blockerId !== walk.hostId);
-  context.realtimePublisher.toWalk(walk.id, excludedUserIds).emit('album:changed', { walkId: walk.id, photoId });
+  await publishAfterCommit(context, async () => {
+    const blockerIds = await selectBlockerIds(context.databasePool, authorId);
+    const excludedUserIds = blockerIds.filter((blockerId) => blockerId !== walk.hostId);
+    context.realtimePublisher.toWalk(walk.id, excludedUserIds).emit('album:changed', { walkId: walk.id, photoId });
+  });
 }
 
 export function createPhotoNotFoundError(): ApiError {

@@ -113,7 +113,9 @@ export async function setCheckIn(
     return getParticipation(client, participationId);
   });
 
-  await publishWalkChange(context, updatedParticipation.walkId);
+  // Not sent to the other members, each of whom would refetch the walk after each of up to 100 check-ins.
+  const { walkId, userId } = updatedParticipation;
+  context.realtimePublisher.toUsers([hostId, userId]).emit('walk:changed', { walkId });
   return updatedParticipation;
 }
 

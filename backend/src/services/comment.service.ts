@@ -1,9 +1,15 @@
-import type { Page, PhotoComment } from '@sidelight/contracts';
+import type { CommentInput, Page, PhotoComment } from '@sidelight/contracts';
 import type { ServiceContext } from '../context.ts';
 import { createPage } from '../database/pagination.ts';
 import { runInTransaction } from '../database/pool.ts';
 import { ApiError } from '../errors.ts';
-import { deleteCommentRow, findComment, insertComment, selectComments } from '../models/comment.model.ts';
+import {
+  deleteCommentRow,
+  findComment,
+  findCommentByClientId,
+  insertComment,
+  selectComments,
+} from '../models/comment.model.ts';
 import { selectWalkRelation } from '../models/membership.model.ts';
 import { assertCanDelete, getPhotoAccess, lockPhotoAccess, publishAlbumChange } from './albumAccess.service.ts';
 import { decodeCreationCursor, getCreationSortKey } from './albumPagination.ts';
@@ -23,18 +29,21 @@ export async function listComments(
   return createPage(await selectComments(context.databasePool, viewer, filter), PAGE_SIZE, getCreationSortKey);
 }
 
+/** A repeated `clientId` returns the saved comment. */
 export async function addComment(
   context: ServiceContext,
   photoId: string,
   userId: string,
-  body: string,
+  { body, clientId }: CommentInput,
 ): Promise<PhotoComment> {
   const result = await runInTransaction(context.databasePool, async (client) => {
     const { walk, photo } = await lockPhotoAccess(client, photoId, userId);
+    const savedComment = clientId && (await findCommentByClientId(client, { photoId, userId, clientId }));
+    if (savedComment) return { walk, comment: savedComment };
     assertWalkNotCancelled(walk);
 
     const createdAt = context.clock.getCurrentTime();
-    const comment = await insertComment(client, { photoId, userId, body, createdAt });
+    const comment = await insertComment(client, { photoId, userId, clientId, body, createdAt });
     const photographer = await selectWalkRelation(client, walk, photo.userId);
     if (photographer.isMember) {
       await enqueueNotifications(client, [photo.userId], {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { PoolClient } from 'pg';
+import { describeError } from '../config/logger.ts';
 import type { ServiceContext } from '../context.ts';
-import { runInTransaction } from '../database/pool.ts';
+import { runInTransaction, UnknownCommitError } from '../database/pool.ts';
 import { ApiError } from '../errors.ts';
 import type { ProcessedImage } from '../media/imageTask.ts';
 import type { ImageVisibility } from '../media/mediaStorage.ts';
@@ -75,12 +76,24 @@ async function runWithNewFileId<Result>(
   operation: (fileId: string) => Promise<Result>,
 ): Promise<Result> {
   const fileId = randomUUID();
-  // This job does the same if the process ends before the `finally` block completes.
   await insertDelayedDeletionJob(context.databasePool, fileId);
   try {
-    return await operation(fileId);
-  } finally {
+    const result = await operation(fileId);
+    await runDeletionJobEarly(context, fileId);
+    return result;
+  } catch (error) {
+    // The commit may still be in progress, so its row may appear after a check that is made now.
+    if (!(error instanceof UnknownCommitError)) await runDeletionJobEarly(context, fileId);
+    throw error;
+  }
+}
+
+/** Never rejects. After a failure, as after the end of the process, the delayed job remains and runs later. */
+async function runDeletionJobEarly(context: ServiceContext, fileId: string): Promise<void> {
+  try {
     await deleteUnreferencedFiles(context, [fileId]);
     await deleteDelayedDeletionJob(context.databasePool, fileId);
+  } catch (error) {
+    context.logger.warn('File deletion left to its delayed job', describeError(error));
   }
 }

@@ -10,6 +10,8 @@ export interface RealtimePublisher {
   addUserToWalk: (walkId: string, userId: string) => void;
   removeUserFromWalk: (walkId: string, userId: string) => void;
   disconnectSession: (sessionId: string) => void;
+  /** Clients treat this as a network failure, and reconnect after a random delay. */
+  closeAllConnections: () => void;
   /** Joins a socket that is still in its handshake to the rooms of its session, user and walks. */
   admitSocket: (socket: ClientSocket, loadAccess: () => Promise<SocketAccess>) => Promise<void>;
 }
@@ -17,6 +19,14 @@ export interface RealtimePublisher {
 export interface SocketAccess {
   session: Session;
   walkIds: string[];
+}
+
+/** Room operations skip a socket in its handshake, so it loads its access again if that changed meanwhile. */
+interface Handshake {
+  /** The ids of the users and sessions whose access changed. */
+  changedIds: Set<string>;
+  /** True when anyone's access may have changed. */
+  isOutdated: boolean;
 }
 
 // Socket.IO treats an empty room list as "every socket". No socket joins this room, so it keeps the list non-empty.
@@ -27,16 +37,19 @@ const getWalkRoom = (walkId: string): string => `walk:${walkId}`;
 const getSessionRoom = (sessionId: string): string => `session:${sessionId}`;
 
 export function createRealtimePublisher(socketServer: SocketServer): RealtimePublisher {
-  // Room operations skip sockets in their handshake. Each handshake collects the user and session ids whose access
-  // changed meanwhile, and loads its access again when its own is among them.
-  const changedIdsByHandshake = new Set<Set<string>>();
-  const recordAccessChange = (id: string): void => changedIdsByHandshake.forEach((changedIds) => changedIds.add(id));
+  const handshakes = new Set<Handshake>();
+
+  function recordAccessChange(userOrSessionId: string): void {
+    for (const handshake of handshakes) handshake.changedIds.add(userOrSessionId);
+  }
 
   async function admitSocket(socket: ClientSocket, loadAccess: () => Promise<SocketAccess>): Promise<void> {
-    const changedIds = new Set<string>();
-    changedIdsByHandshake.add(changedIds);
-    const { session, walkIds } = await loadAccess().finally(() => changedIdsByHandshake.delete(changedIds));
-    if (changedIds.has(session.id) || changedIds.has(session.userId)) return admitSocket(socket, loadAccess);
+    const handshake: Handshake = { changedIds: new Set(), isOutdated: false };
+    handshakes.add(handshake);
+    const { session, walkIds } = await loadAccess().finally(() => handshakes.delete(handshake));
+    const { changedIds, isOutdated } = handshake;
+    if (isOutdated || changedIds.has(session.id) || changedIds.has(session.userId))
+      return admitSocket(socket, loadAccess);
 
     socket.data.session = session;
     await socket.join([getSessionRoom(session.id), getUserRoom(session.userId), ...walkIds.map(getWalkRoom)]);
@@ -58,6 +71,10 @@ export function createRealtimePublisher(socketServer: SocketServer): RealtimePub
     disconnectSession(sessionId) {
       recordAccessChange(sessionId);
       socketServer.in(getSessionRoom(sessionId)).disconnectSockets(true);
+    },
+    closeAllConnections() {
+      for (const handshake of handshakes) handshake.isOutdated = true;
+      for (const socket of socketServer.sockets.sockets.values()) socket.conn.close(true);
     },
   };
 }
