@@ -1,4 +1,5 @@
 import { getFieldErrors, type ApiErrorBody, type FieldErrors } from '@sidelight/contracts';
+import pg from 'pg';
 import type { Logger } from 'winston';
 import { ZodError } from 'zod';
 import { describeError } from './config/logger.ts';
@@ -32,6 +33,9 @@ export function createValidationError(fieldErrors: FieldErrors): ApiError {
 export function toApiError(error: unknown, logger: Logger): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof ZodError) return createValidationError(getFieldErrors(error));
+  if (error instanceof pg.DatabaseError && error.constraint === 'account_not_deleted') {
+    return new ApiError(401, 'UNAUTHENTICATED', 'This account has been deleted.');
+  }
 
   // Express and its body parser mark client errors with a 4xx `status`.
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;

@@ -1,3 +1,4 @@
+export * from './account.ts';
 export * from './api.ts';
 export * from './auth.ts';
 export * from './connection.ts';

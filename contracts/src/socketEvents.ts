@@ -1,3 +1,4 @@
+import type { AccountServerEvents } from './account.ts';
 import type { LocationClientEvents, LocationServerEvents } from './locationFix.ts';
 import type { ChatClientEvents, ChatServerEvents } from './message.ts';
 import type { MilestoneServerEvents } from './milestone.ts';
@@ -7,6 +8,7 @@ import type { WalkServerEvents } from './walk.ts';
 
 export interface ServerEvents
   extends
+    AccountServerEvents,
     AlbumServerEvents,
     ChatServerEvents,
     LocationServerEvents,

@@ -7,6 +7,7 @@ import { seedAccounts } from './seedAccounts.ts';
 import { seedAlbum } from './seedAlbum.ts';
 import type { DemoUserIds, SeedContext } from './seedContext.ts';
 import { seedMessages, seedNotifications } from './seedConversations.ts';
+import { seedMilestones } from './seedMilestones.ts';
 import { rescheduleExpiredWalk, seedWalk } from './seedWalk.ts';
 
 /**
@@ -30,5 +31,6 @@ export async function seedDemoData(serviceContext: ServiceContext): Promise<Demo
     await seedMessages(context, walkKey);
     await seedNotifications(context, walkId, demoWalk);
   }
+  await seedMilestones(context);
   return userIds;
 }

@@ -1,9 +1,8 @@
 import escapeHtml from 'escape-html';
 import { renderPage } from './pageLayout.ts';
 
-/** `moderationEmail` is a bare address, or has the form `Name <address>`. */
 export function renderAccountDeletionPage(moderationEmail: string): string {
-  const address = escapeHtml(/<(.+)>/.exec(moderationEmail)?.[1] ?? moderationEmail);
+  const address = escapeHtml(moderationEmail);
   const mainHtml = `
     <h1 class="centered">Delete your account</h1>
     <section class="card content">

@@ -13,6 +13,7 @@ import {
   updateDecision,
 } from '../models/participation.model.ts';
 import type { WalkRecord } from '../models/walk.model.ts';
+import { awardMilestones, publishAwards } from './milestone.service.ts';
 import { enqueueNotifications } from './notification.service.ts';
 import { getParticipation, isWalkFull } from './participation.service.ts';
 import { grantRealtimeAccess, publishWalkChange, revokeRealtimeAccess } from './realtimeAccess.service.ts';
@@ -97,7 +98,7 @@ export async function setCheckIn(
   hostId: string,
   isCheckedIn: boolean,
 ): Promise<Participation> {
-  const updatedParticipation = await runInTransaction(context.databasePool, async (client) => {
+  const { updatedParticipation, awardedKeys } = await runInTransaction(context.databasePool, async (client) => {
     const { walk, participation } = await lockHostedParticipation(client, participationId, hostId);
     const now = context.clock.getCurrentTime();
     assertWalkIsActive(walk, now);
@@ -107,15 +108,19 @@ export async function setCheckIn(
     if (participation.state !== 'confirmed') {
       throw new ApiError(409, 'NOT_CONFIRMED', 'Only people with a spot can be checked in.');
     }
-    if (participation.checkedIn === isCheckedIn) return participation;
+    if (participation.checkedIn === isCheckedIn) return { updatedParticipation: participation, awardedKeys: [] };
 
     await updateCheckIn(client, participationId, isCheckedIn ? now : null);
-    return getParticipation(client, participationId);
+    return {
+      updatedParticipation: await getParticipation(client, participationId),
+      awardedKeys: isCheckedIn ? await awardMilestones(client, participation.userId) : [],
+    };
   });
 
   // Not sent to the other members, each of whom would refetch the walk after each of up to 100 check-ins.
   const { walkId, userId } = updatedParticipation;
   context.realtimePublisher.toUsers([hostId, userId]).emit('walk:changed', { walkId });
+  publishAwards(context, userId, awardedKeys);
   return updatedParticipation;
 }
 

@@ -31,7 +31,14 @@ export const API_CALLS = [
   },
   { name: 'POST /me/avatar', access: 'signedIn', isUpload: true },
   { name: 'DELETE /me/avatar', access: 'signedIn' },
+  { name: 'DELETE /me', access: 'signedIn' },
   { name: 'GET /users/:userId', access: 'signedIn' },
+  { name: 'GET /contact', access: 'signedIn' },
+
+  { name: 'GET /me/milestones', access: 'signedIn' },
+  { name: 'POST /me/milestones/secret', access: 'signedIn' },
+  { name: 'POST /me/milestones/seen', access: 'signedIn', getBody: () => ({ keys: ['walk_1'] }) },
+  { name: 'GET /users/:userId/milestones', access: 'signedIn' },
 
   { name: 'GET /geo/cities', access: 'signedIn', query: { query: 'gote' } },
   { name: 'GET /geo/places', access: 'signedIn', query: { query: 'kungsgatan', ...POINT } },

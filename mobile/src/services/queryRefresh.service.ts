@@ -8,6 +8,7 @@ import type { FeatureService } from './featureService.ts';
 export const queryRefreshService: FeatureService = {
   start(socket) {
     socket.on('walk:changed', ({ walkId }) => void invalidateWalk(walkId));
+    socket.on('user:deleted', () => void queryClient.invalidateQueries());
 
     // Events sent while the socket was disconnected are lost, so each connection refetches what is on screen.
     socket.on('connect', () => {

@@ -10,6 +10,7 @@ import { PeopleCard } from '../../components/people/PeopleCard.tsx';
 import { formatSharedWalkCount } from '../../components/people/SharedHistory.tsx';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useCurrentUser } from '../../stores/sessionStore.ts';
+import { CanisterShelf } from '../Milestones/CanisterShelf.tsx';
 import { FlairSection } from './FlairSection.tsx';
 import { ProfileIdentity } from './ProfileIdentity.tsx';
 import { ProfileScrollView } from './ProfileScrollView.tsx';
@@ -45,6 +46,7 @@ export function OtherProfile({ profile }: { profile: UserProfile }): ReactElemen
         </>
       }
     >
+      <CanisterShelf userId={profile.id} />
       {hasFlair(flair) && <FlairSection flair={flair} />}
     </ProfileScrollView>
   );

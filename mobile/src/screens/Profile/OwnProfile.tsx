@@ -11,6 +11,7 @@ import { radii } from '../../config/theme.ts';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useCurrentUser } from '../../stores/sessionStore.ts';
+import { OwnCanisterShelf } from '../Milestones/CanisterShelf.tsx';
 import { FlairSection } from './FlairSection.tsx';
 import { ProfileIdentity } from './ProfileIdentity.tsx';
 import { ProfileScrollView } from './ProfileScrollView.tsx';
@@ -35,6 +36,7 @@ export function OwnProfile(): ReactElement {
         </>
       }
     >
+      <OwnCanisterShelf />
       <FlairSection flair={user.flair} onEdit={openEditor} />
     </ProfileScrollView>
   );

@@ -1,0 +1,86 @@
+import { isWalkActive } from '@sidelight/contracts';
+import type { PoolClient } from 'pg';
+import type { ServiceContext } from '../context.ts';
+import { runInTransaction } from '../database/pool.ts';
+import {
+  deleteUserPhotos,
+  deleteUserRows,
+  lockUserWalks,
+  markUserDeleted,
+  selectUserWalkMemberIds,
+} from '../models/account.model.ts';
+import { updateWalkCover } from '../models/mediaFile.model.ts';
+import { clearProfileContent } from '../models/moderation.model.ts';
+import { deleteUserSessions, type Session } from '../models/session.model.ts';
+import { lockSignInCodes } from '../models/signInCode.model.ts';
+import { selectCurrentUser } from '../models/user.model.ts';
+import type { WalkRecord } from '../models/walk.model.ts';
+import { enqueueFileDeletion, lockUploader } from './media.service.ts';
+import { enqueueNotifications } from './notification.service.ts';
+import { releaseSpot } from './participation.service.ts';
+import { endSessionRealtimeAccess, publishWalkChange } from './realtimeAccess.service.ts';
+import { cancelLockedWalk, deleteLockedDraft } from './walk.service.ts';
+
+interface ErasedAccount {
+  sessions: Session[];
+  /** The walks that were cancelled or lost the user. */
+  changedWalkIds: string[];
+  /** The users whose screens can show the account's name or content. */
+  memberIds: string[];
+}
+
+export async function deleteAccount(context: ServiceContext, userId: string): Promise<void> {
+  const { sessions, changedWalkIds, memberIds } = await runInTransaction(context.databasePool, (client) =>
+    eraseAccount(client, userId, context.clock.getCurrentTime()),
+  );
+
+  for (const session of sessions) endSessionRealtimeAccess(context, session);
+  for (const walkId of changedWalkIds) await publishWalkChange(context, walkId);
+  context.realtimePublisher.toUsers(memberIds).emit('user:deleted', { userId });
+}
+
+async function eraseAccount(client: PoolClient, userId: string, now: Date): Promise<ErasedAccount> {
+  // The lock order is that of a sign-in (codes, then user) and of an upload (user, then walk).
+  const { email } = await selectCurrentUser(client, userId);
+  await lockSignInCodes(client, email);
+  const { avatarFileId } = await lockUploader(client, userId);
+  // Before `markUserDeleted`, which blocks any holder of a walk's lock that writes a row referring to the user.
+  await lockUserWalks(client, userId);
+
+  await clearProfileContent(client, userId);
+  await markUserDeleted(client, userId, now);
+
+  // Read again, because the user could request or create a walk until `markUserDeleted` returned.
+  const walks = await lockUserWalks(client, userId);
+  for (const walk of walks) {
+    if (walk.hostId === userId) await closeHostedWalk(client, walk, now);
+    else await leaveWalk(client, walk, userId, now);
+  }
+  await deleteUserRows(client, userId, email);
+  await enqueueFileDeletion(client, [avatarFileId, ...(await deleteUserPhotos(client, userId))]);
+
+  return {
+    sessions: await deleteUserSessions(client, userId),
+    changedWalkIds: walks.filter((walk) => isWalkActive(walk, now)).map((walk) => walk.id),
+    memberIds: await selectUserWalkMemberIds(client, userId),
+  };
+}
+
+/** A published walk stays for its members, without its cover, which is one of the host's photos. */
+async function closeHostedWalk(client: PoolClient, walk: WalkRecord, now: Date): Promise<void> {
+  if (walk.status === 'draft') return deleteLockedDraft(client, walk);
+  if (isWalkActive(walk, now)) await cancelLockedWalk(client, walk, '', now);
+  if (walk.coverFileId === null) return;
+  await updateWalkCover(client, walk.id, null, now);
+  await enqueueFileDeletion(client, [walk.coverFileId]);
+}
+
+async function leaveWalk(client: PoolClient, walk: WalkRecord, userId: string, now: Date): Promise<void> {
+  if ((await releaseSpot(client, walk, userId, now)) !== 'confirmed') return;
+  await enqueueNotifications(client, [walk.hostId], {
+    kind: 'participant_withdrew',
+    walkId: walk.id,
+    actorId: userId,
+    createdAt: now,
+  });
+}
