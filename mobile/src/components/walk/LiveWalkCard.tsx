@@ -18,7 +18,7 @@ interface LiveWalkCardProps {
   subtitle: string;
   /** A small button at the bottom right. */
   action?: ReactNode;
-  /** Shown below the subtitle; must contain no control. */
+  /** Shown below the subtitle, on a solid background; must contain no control. */
   children?: ReactNode;
 }
 
@@ -33,7 +33,12 @@ export function LiveWalkCard({ walk, subtitle, action, children }: LiveWalkCardP
         pressedScale={1.03}
         style={StyleSheet.absoluteFill}
       >
-        <WalkCover walk={walk} size="full" outlineInsets={OUTLINE_INSETS} style={styles.cover}>
+        <WalkCover
+          walk={walk}
+          size="full"
+          outlineInsets={OUTLINE_INSETS}
+          style={[styles.cover, children !== undefined && styles.shortCover]}
+        >
           <CoverScrim color="surface" height="90%" />
         </WalkCover>
       </Touchable>
@@ -62,6 +67,7 @@ export function LiveWalkCard({ walk, subtitle, action, children }: LiveWalkCardP
 const styles = StyleSheet.create({
   card: { minHeight: 184, borderColor: applyOpacity(colors.highlight, 0.4) },
   cover: { flex: 1 },
+  shortCover: { marginBottom: 48 },
   badges: {
     flexDirection: 'row',
     alignItems: 'center',
