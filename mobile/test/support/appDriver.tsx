@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { persistOptions, queryClient } from '../../src/api/queryClient.ts';
@@ -50,9 +50,19 @@ export async function launchApp(backend, { user, device = createFakeDevice(backe
   return device;
 }
 
+/** The persister is throttled, so a save can resolve before it has been written. */
+async function saveQueryCache() {
+  const requestedAtMs = Date.now();
+  await persistQueryClientSave({ ...persistOptions, queryClient });
+  await waitFor(async () => {
+    const { timestamp } = await persistOptions.persister.restoreClient();
+    expect(timestamp).toBeGreaterThanOrEqual(requestedAtMs);
+  });
+}
+
 /** Remounts the app with an empty in-memory query cache, as a cold start does. Storage and `device` are kept. */
 export async function restartApp(device) {
-  await persistQueryClientSave({ ...persistOptions, queryClient });
+  await saveQueryCache();
   screen.unmount();
   queryClient.clear();
   renderApp(device);
