@@ -92,10 +92,10 @@ export const MILESTONE_DEFINITIONS: MilestoneDefinition[] = [
     shortName: 'Kodachrome',
     storyTitle: 'Invented by two musicians',
     story:
-      'Leopold Mannes and Leopold Godowsky Jr. gave the world the first Kodachrome in 1935: monochrome in the camera, its dyes added at the lab. Paul Simon sang about it. Steve McCurry shot “Afghan Girl” on it, and was given the last roll made. The last lab, in Kansas, stopped in 2010.',
+      'Leopold Mannes and Leopold Godowsky Jr. made the first Kodachrome, out in 1935: monochrome in the camera, colour after the lab. Paul Simon sang about it. Steve McCurry shot “Afghan Girl” on it, and was given the last roll made. Processing ended in Kansas in 2010.',
     facts: [
       { label: 'Speed', value: 'ISO 64' },
-      { label: 'Film', value: 'Colour slide' },
+      { label: 'Dyes', value: 'Added at the lab' },
       { label: 'Until', value: '2009' },
     ],
   },

@@ -11,6 +11,7 @@ import {
 import { readImageFixture } from '../support/imageFixtures.ts';
 import { createUserWithAwards, selectAwardedKeys } from '../support/milestoneFactories.ts';
 import { createComment, createPhoto, listMediaFiles, postPhoto } from '../support/photoFactories.ts';
+import { createPushDevice } from '../support/pushDeviceFactories.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
 const server = setUpTestServer();
@@ -29,7 +30,7 @@ async function createMemberOfEndedWalk() {
 async function createUserWithEveryRow() {
   const { user, host, walk } = await createMemberOfEndedWalk();
   await signIn(user.email);
-  await user.put('/me/push-devices', { token: user.id, platform: 'ios' });
+  await createPushDevice(server, user);
   await user.post('/me/milestones/secret');
   await user.put(`/walks/${walk.id}/read-position`, { sequenceNumber: 1 });
   await createPhoto(user, walk);

@@ -1,7 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { OwnMilestone } from '@sidelight/contracts';
 import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText.tsx';
@@ -18,9 +18,12 @@ import { CELEBRATION_TEXTS } from './milestoneText.ts';
 import { ShareButton } from './ShareButton.tsx';
 import { StorySheet } from './StorySheet.tsx';
 
+const MIN_WINDOW_HEIGHT_FOR_STACKED_BUTTONS = 700;
+
 export function Celebration({ milestone, onClose }: { milestone: OwnMilestone; onClose: () => void }): ReactElement {
   const [isStoryOpen, setIsStoryOpen] = useState(false);
   const isMotionReduced = useReducedMotion();
+  const hasStackedButtons = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_STACKED_BUTTONS;
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   const paddingBottom = useBottomPadding();
   const { headline, summary } = CELEBRATION_TEXTS[milestone.key];
@@ -56,8 +59,10 @@ export function Celebration({ milestone, onClose }: { milestone: OwnMilestone; o
             </AppText>
           </View>
           <CelebrationCard milestone={milestone} />
-          <View style={styles.group}>
-            <ShareButton milestone={milestone} />
+          <View style={[styles.group, !hasStackedButtons && styles.buttonRow]}>
+            <View style={!hasStackedButtons && styles.rowButton}>
+              <ShareButton milestone={milestone} />
+            </View>
             <Button label="Read its story" variant="secondary" onPress={() => setIsStoryOpen(true)} />
           </View>
         </View>
@@ -74,4 +79,6 @@ const styles = StyleSheet.create({
   content: { flex: 1, paddingHorizontal: spacing.gutter },
   closeButton: { alignSelf: 'flex-end', marginBottom: spacing.md },
   group: { gap: 10 },
+  buttonRow: { flexDirection: 'row', alignItems: 'flex-end' },
+  rowButton: { flex: 1 },
 });

@@ -87,7 +87,7 @@ export function ShelfGridSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   grid: { gap: spacing.md },
   row: { flexDirection: 'row', justifyContent: 'center', paddingHorizontal: 6 },
-  board: { position: 'absolute', top: 66, left: 0, right: 0, height: 32, justifyContent: 'flex-end' },
+  board: { position: 'absolute', top: 63, left: 0, right: 0, height: 32, justifyContent: 'flex-end' },
   boardEdge: { height: 4, backgroundColor: colors.borderStrong },
   cell: { alignItems: 'center' },
   // The margin moves the body, which is left of the artwork's centre, towards the centre of its caption.

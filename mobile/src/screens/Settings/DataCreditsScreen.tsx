@@ -12,13 +12,13 @@ export function DataCreditsScreen(): ReactElement {
       <SettingsScrollView>
         <SettingsIntroduction
           title="Mapped by volunteers"
-          message="Routes and search in Sidelight are built on open data. The map behind them carries its own credit."
+          message="Routes and search are built on open data. The map behind them carries its own credit."
         />
         <SettingsGroup title="Map data">
           <LinkRow
             icon="map-outline"
             title="OpenStreetMap"
-            subtitle="Paths, places and addresses. © OpenStreetMap contributors, Open Database License 1.0."
+            subtitle="© OpenStreetMap contributors. Paths, places and addresses. Open Database License 1.0."
             url="https://www.openstreetmap.org/copyright"
           />
           <LinkRow

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useUpdateCurrentUser } from '../../api/currentUser.ts';
 import { Badge } from '../../components/Badge.tsx';
 import type { IconName } from '../../components/Icon.tsx';
@@ -11,6 +12,8 @@ import { useCurrentUser } from '../../stores/sessionStore.ts';
 import { showErrorToast } from '../../stores/toastStore.ts';
 import { getLocationStatus, getNotificationStatus, type PermissionStatus } from './permissionStatus.ts';
 import { SettingsGroup, SettingsRow } from './SettingsLayout.tsx';
+
+const MIN_WINDOW_WIDTH_FOR_CHEVRON = 360;
 
 export function PermissionsGroup(): ReactElement {
   const { permission, enableNotifications } = useNotificationPermission();
@@ -50,8 +53,11 @@ interface PermissionRowProps {
 }
 
 function PermissionRow({ status, ...rowProps }: PermissionRowProps): ReactElement {
+  const hasChevron = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_CHEVRON;
   const badge = status && <Badge label={status.label} color={status.color} />;
-  return <SettingsRow {...rowProps} subtitle={status?.description ?? 'Checking…'} trailing={badge} hasChevron />;
+  return (
+    <SettingsRow {...rowProps} subtitle={status?.description ?? 'Checking…'} trailing={badge} hasChevron={hasChevron} />
+  );
 }
 
 function EmailUpdatesRow(): ReactElement {

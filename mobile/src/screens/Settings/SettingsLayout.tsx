@@ -64,8 +64,8 @@ export function SettingsRow({ icon, iconColor, ...rowProps }: SettingsRowProps):
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.gutter, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   group: { gap: spacing.sm },
   row: { paddingHorizontal: spacing.lg },
-  tallRow: { paddingVertical: 14 },
+  tallRow: { paddingVertical: spacing.md },
 });

@@ -89,6 +89,6 @@ function BlockedUserCount(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  account: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 14 },
+  account: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   accountText: { flex: 1 },
 });

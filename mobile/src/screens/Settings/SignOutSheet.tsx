@@ -29,7 +29,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
           icon="cloud-upload-outline"
           color="warning"
           title={`${unsentItems.join(' and ')} not sent`}
-          message="Signing out now discards what hasn’t been sent."
+          message="Signing out discards anything unsent."
         />
       )}
     </ConfirmSheet>

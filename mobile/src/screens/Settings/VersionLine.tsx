@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
+    marginTop: -spacing.sm,
   },
 });
