@@ -16,6 +16,8 @@ export type TabParams = {
   Profile: undefined;
 };
 
+export type AttendeeTab = 'requested' | 'confirmed' | 'waitlisted';
+
 export type MainStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   CitySearch: undefined;
@@ -25,7 +27,8 @@ export type MainStackParams = {
   WalkEditor: { walkId?: string };
   MeetingPointPicker: undefined;
   RouteEditor: undefined;
-  Attendees: { walkId: string };
+  /** Without `tab`, the host sees Requests before the walk and Confirmed from its start. */
+  Attendees: { walkId: string; tab?: AttendeeTab };
   LiveMap: { walkId: string };
   Chat: { walkId: string };
   Notifications: undefined;

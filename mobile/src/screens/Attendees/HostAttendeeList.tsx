@@ -10,10 +10,11 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/Notice.tsx';
 import { OfflineBanner } from '../../components/OfflineBanner.tsx';
 import { SearchField } from '../../components/SearchField.tsx';
-import { SegmentedControl } from '../../components/SegmentedControl.tsx';
+import { SegmentedControl, type Segment } from '../../components/SegmentedControl.tsx';
 import { spacing } from '../../config/theme.ts';
 import { useBottomPadding } from '../../hooks/useBottomPadding.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
+import type { AttendeeTab } from '../../navigation/routes.ts';
 import { AttendeeCard } from './AttendeeCard.tsx';
 import { filterAttendees, type AttendeeListProps } from './attendeeList.ts';
 import { CapacitySummary, CheckInSummary } from './AttendeeSummary.tsx';
@@ -23,18 +24,29 @@ import { EmptyAttendeeTab } from './EmptyAttendeeTab.tsx';
 
 const MIN_SEARCHABLE_COUNT = 20;
 
-const TABS = [
+const TABS: Segment<AttendeeTab>[] = [
   { value: 'requested', label: 'Requests' },
   { value: 'confirmed', label: 'Confirmed' },
   { value: 'waitlisted', label: 'Waitlist' },
-] as const;
-type Tab = (typeof TABS)[number]['value'];
+];
 
-export function HostAttendeeList({ walk, attendees, refreshControl }: AttendeeListProps): ReactElement {
+interface HostAttendeeListProps extends AttendeeListProps {
+  selectedTab: AttendeeTab | undefined;
+  onSelectTab: (tab: AttendeeTab) => void;
+}
+
+export function HostAttendeeList({
+  walk,
+  attendees,
+  refreshControl,
+  selectedTab,
+  onSelectTab,
+}: HostAttendeeListProps): ReactElement {
   const now = useCurrentTime();
   const paddingBottom = useBottomPadding();
   const phase = getWalkPhase(walk, now);
-  const [tab, setTab] = useState<Tab>(phase === 'upcoming' ? 'requested' : 'confirmed');
+  const [defaultTab] = useState<AttendeeTab>(phase === 'upcoming' ? 'requested' : 'confirmed');
+  const tab = selectedTab ?? defaultTab;
   const [isDeclinedExpanded, setIsDeclinedExpanded] = useState(false);
   const [searchText, setSearchText] = useState('');
   const query = normalizeSearchText(searchText);
@@ -66,10 +78,10 @@ export function HostAttendeeList({ walk, attendees, refreshControl }: AttendeeLi
   return (
     <>
       <View style={styles.tabs}>
-        <SegmentedControl<Tab>
+        <SegmentedControl
           segments={TABS.map((segment) => ({ ...segment, count: findAttendees(segment.value).length }))}
           selectedValue={tab}
-          onSelect={setTab}
+          onSelect={onSelectTab}
         />
         {(attendees.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
           <SearchField label="Search by name" value={searchText} onChangeText={setSearchText} />

@@ -1,15 +1,15 @@
 import type { Walk } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type RefreshControlProps } from 'react-native';
+import { StyleSheet, View, type RefreshControlProps } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useWalk } from '../../api/walks.ts';
+import { CoverTopBar } from '../../components/CoverTopBar.tsx';
 import { ErrorState } from '../../components/ErrorState.tsx';
+import { FallbackScreen } from '../../components/FallbackScreen.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
 import { getUsableData } from '../../components/QueryContent.tsx';
-import { Screen } from '../../components/Screen.tsx';
-import { ScreenHeader } from '../../components/ScreenHeader.tsx';
 import { getSpotStatus } from '../../components/walk/spotStatus.ts';
-import { colors, spacing } from '../../config/theme.ts';
+import { colors } from '../../config/theme.ts';
 import { useBottomPadding } from '../../hooks/useBottomPadding.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import { useRefreshControl } from '../../hooks/useRefreshControl.tsx';
@@ -22,7 +22,6 @@ import { WalkDetailSkeleton } from './WalkDetailSkeleton.tsx';
 import { WalkHero } from './WalkHero.tsx';
 import { WalkSections } from './WalkSections.tsx';
 import { WalkSheets } from './WalkSheets.tsx';
-import { WalkTopBar } from './WalkTopBar.tsx';
 
 export function WalkDetailScreen({ route }: ScreenProps<'WalkDetail'>): ReactElement {
   const query = useWalk(route.params.walkId);
@@ -32,12 +31,9 @@ export function WalkDetailScreen({ route }: ScreenProps<'WalkDetail'>): ReactEle
   if (walk) return <WalkDetail walk={walk} refreshControl={refreshControl} />;
   if (!query.error) return <WalkDetailSkeleton />;
   return (
-    <Screen>
-      <ScreenHeader title="Walk" />
-      <ScrollView contentContainerStyle={styles.error}>
-        <ErrorState error={query.error} onRetry={() => void query.refetch()} />
-      </ScrollView>
-    </Screen>
+    <FallbackScreen title="Walk">
+      <ErrorState error={query.error} onRetry={() => void query.refetch()} />
+    </FallbackScreen>
   );
 }
 
@@ -56,7 +52,7 @@ function WalkDetail({ walk, refreshControl }: WalkDetailProps): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <WalkTopBar title={walk.title} scrollOffset={scrollOffset}>
+      <CoverTopBar title={walk.title} scrollOffset={scrollOffset}>
         {walk.status === 'published' && (
           <IconButton icon="share-outline" label="Share" variant="overlay" onPress={() => shareWalk(walk)} />
         )}
@@ -69,7 +65,7 @@ function WalkDetail({ walk, refreshControl }: WalkDetailProps): ReactElement {
             onPress={() => actions.showSheet('menu')}
           />
         )}
-      </WalkTopBar>
+      </CoverTopBar>
       <Animated.ScrollView
         onScroll={handleScroll}
         refreshControl={refreshControl}
@@ -86,5 +82,4 @@ function WalkDetail({ walk, refreshControl }: WalkDetailProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  error: { flexGrow: 1, paddingHorizontal: spacing.gutter },
 });

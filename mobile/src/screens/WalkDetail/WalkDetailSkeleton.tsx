@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BackButton } from '../../components/ScreenHeader.tsx';
+import { CoverTopBar } from '../../components/CoverTopBar.tsx';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton.tsx';
 import { CoverScrim } from '../../components/walk/CoverScrim.tsx';
 import { colors, radii, sizes, spacing } from '../../config/theme.ts';
 
 export function WalkDetailSkeleton(): ReactElement {
-  const { top } = useSafeAreaInsets();
   return (
     <View style={styles.screen}>
-      <View style={[styles.backButton, { top: top + spacing.sm }]}>
-        <BackButton variant="overlay" />
-      </View>
+      <CoverTopBar />
       <Skeleton style={styles.screen}>
         <View style={styles.cover}>
           <CoverScrim color="background" height="70%" />
@@ -35,7 +31,6 @@ export function WalkDetailSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  backButton: { position: 'absolute', left: spacing.lg, zIndex: 1 },
   cover: { height: '32%', backgroundColor: colors.surfaceRaised },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
   host: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginVertical: spacing.sm },

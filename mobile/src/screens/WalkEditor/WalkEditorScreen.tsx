@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useWalk } from '../../api/walks.ts';
 import { Button } from '../../components/Button.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
+import { FallbackScreen } from '../../components/FallbackScreen.tsx';
 import { getUsableData, QueryFallback } from '../../components/QueryContent.tsx';
-import { Screen } from '../../components/Screen.tsx';
-import { ScreenHeader } from '../../components/ScreenHeader.tsx';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton.tsx';
 import { radii, spacing } from '../../config/theme.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
@@ -26,12 +25,9 @@ function ExistingWalkEditor({ walkId }: { walkId: string }): ReactElement {
   if (walk && walk.status !== 'cancelled') return <WalkEditor walk={walk} />;
 
   return (
-    <Screen>
-      <ScreenHeader title="Edit walk" />
-      <ScrollView contentContainerStyle={styles.content}>
-        {walk ? <CancelledState walkId={walkId} /> : <QueryFallback query={query} skeleton={<EditorSkeleton />} />}
-      </ScrollView>
-    </Screen>
+    <FallbackScreen title="Edit walk">
+      {walk ? <CancelledState walkId={walkId} /> : <QueryFallback query={query} skeleton={<EditorSkeleton />} />}
+    </FallbackScreen>
   );
 }
 
@@ -63,7 +59,6 @@ function EditorSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
   skeleton: { height: 0, flexGrow: 1, gap: spacing.gutter },
   skeletonField: { gap: 10 },
 });
