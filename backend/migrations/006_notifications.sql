@@ -12,10 +12,11 @@ CREATE TABLE notifications (
   photo_id uuid REFERENCES photos ON DELETE CASCADE,
   message_id uuid REFERENCES messages ON DELETE CASCADE,
   changed_fields text[] NOT NULL DEFAULT '{}',
-  created_at timestamptz NOT NULL,
+  created_at timestamptz(3) NOT NULL,
   read_at timestamptz
 );
 CREATE INDEX notifications_user_index ON notifications (user_id, created_at, id);
+CREATE INDEX notifications_unread_index ON notifications (user_id) WHERE read_at IS NULL;
 CREATE INDEX notifications_walk_index ON notifications (walk_id, kind, created_at);
 CREATE INDEX notifications_photo_index ON notifications (photo_id) WHERE photo_id IS NOT NULL;
 CREATE INDEX notifications_message_index ON notifications (message_id) WHERE message_id IS NOT NULL;

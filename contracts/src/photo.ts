@@ -95,6 +95,6 @@ export function isAlbumOpen(walk: WalkTiming, now: Date): boolean {
 }
 
 /** `content` is a photo or a comment. */
-export function canDeleteAlbumContent(content: { userId: string }, walk: { hostId: string }, userId: string): boolean {
+export function canDeleteContent(content: { userId: string }, walk: { hostId: string }, userId: string): boolean {
   return content.userId === userId || walk.hostId === userId;
 }

@@ -48,9 +48,10 @@ export async function createMediaStorage(mediaDirectory: string): Promise<MediaS
   }
 
   async function deleteImage(fileId: string): Promise<void> {
-    for (const visibility of IMAGE_VISIBILITIES) {
-      for (const size of IMAGE_SIZES) await rm(getImagePath({ fileId, visibility }, size), { force: true });
-    }
+    const paths = IMAGE_VISIBILITIES.flatMap((visibility) =>
+      IMAGE_SIZES.map((size) => getImagePath({ fileId, visibility }, size)),
+    );
+    await Promise.all(paths.map((path) => rm(path, { force: true })));
   }
 
   return { spoolDirectory, getImagePath, writeImage, copyImage, deleteImage, close: imagePool.close };

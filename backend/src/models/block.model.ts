@@ -1,8 +1,28 @@
 import type { UserSummary } from '@sidelight/contracts';
-import type { PoolClient } from 'pg';
+import type { PageRange } from '../database/pagination.ts';
 import type { Database } from '../database/pool.ts';
 import { toUserSummary, USER_SUMMARY_JSON, type UserSummaryRow } from './userSummary.model.ts';
-import { WALK_COLUMNS, type WalkRecord } from './walk.model.ts';
+
+// The arguments of both conditions are SQL expressions that are not NULL. When the first one is a query parameter,
+// that user's blocks are read once per query.
+
+/** SQL condition: the first user has blocked the second. It hides the second user's content. */
+export function getHasBlockedSql(blockerIdSql: string, otherUserIdSql: string): string {
+  return `(${otherUserIdSql} IN (SELECT blocked_id FROM blocks WHERE blocker_id = ${blockerIdSql}))`;
+}
+
+/** SQL condition: either user has blocked the other. It hides walks, positions, connections and notifications. */
+export function getIsBlockPairSql(userIdSql: string, otherUserIdSql: string): string {
+  return `(${otherUserIdSql} IN (SELECT other_user_id FROM block_pairs WHERE block_pairs.user_id = ${userIdSql}))`;
+}
+
+export async function selectBlockedUserIds(database: Database, blockerId: string): Promise<string[]> {
+  const { rows } = await database.query<{ blockedId: string }>(
+    'SELECT blocked_id AS "blockedId" FROM blocks WHERE blocker_id = $1',
+    [blockerId],
+  );
+  return rows.map((row) => row.blockedId);
+}
 
 /** The users who have blocked `userId`, and who therefore must not receive that user's content. */
 export async function selectBlockerIds(database: Database, userId: string): Promise<string[]> {
@@ -41,8 +61,7 @@ export async function deleteBlock(database: Database, blockerId: string, blocked
 export async function selectBlockedUsers(
   database: Database,
   blockerId: string,
-  after: { blockedAt: Date; userId: string } | null,
-  limit: number,
+  { after, limit }: PageRange,
 ): Promise<{ user: UserSummary; blockedAt: Date }[]> {
   const { rows } = await database.query<{ user: UserSummaryRow; blockedAt: Date }>(
     `SELECT ${USER_SUMMARY_JSON} AS "user", blocks.created_at AS "blockedAt"
@@ -50,7 +69,7 @@ export async function selectBlockedUsers(
      WHERE blocker_id = $1 AND users.deleted_at IS NULL
        AND ($3::uuid IS NULL OR (blocks.created_at, blocked_id) < ($2, $3))
      ORDER BY blocks.created_at DESC, blocked_id DESC LIMIT $4`,
-    [blockerId, after?.blockedAt, after?.userId, limit],
+    [blockerId, after?.time, after?.id, limit],
   );
   return rows.map((row) => ({ ...row, user: toUserSummary(row.user) }));
 }
@@ -62,15 +81,4 @@ export async function countBlockedUsers(database: Database, blockerId: string): 
     [blockerId],
   );
   return rows[0].userCount;
-}
-
-/** Locks the drafts and active walks of `hostIds`, in the order of their ids so that two callers cannot deadlock. */
-export async function lockUnfinishedWalks(client: PoolClient, hostIds: string[], now: Date): Promise<WalkRecord[]> {
-  const { rows } = await client.query<WalkRecord>(
-    `SELECT ${WALK_COLUMNS} FROM walks
-     WHERE host_id = ANY($1) AND (status = 'draft' OR (status = 'published' AND end_at > $2))
-     ORDER BY id FOR NO KEY UPDATE`,
-    [hostIds, now],
-  );
-  return rows;
 }

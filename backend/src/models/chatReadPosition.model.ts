@@ -1,20 +1,25 @@
 import type { Database } from '../database/pool.ts';
+import { getHasBlockedSql } from './block.model.ts';
+
+/** The app shows any count above 99 as "99+". */
+const MAX_UNREAD_MESSAGE_COUNT = 100;
 
 /**
- * SQL expression of the viewer's unread message count. Both arguments are SQL expressions, such as `walks.id` and `$1`.
- * Own and removed messages and those of blocked authors do not count. The caller checks membership.
+ * SQL expression of the number of messages of a `walks` row that user `$1` has not read. Own and removed messages and
+ * those of blocked authors do not count. The caller checks membership.
  */
-export function getUnreadMessageCountSql(walkIdSql: string, viewerIdSql: string): string {
-  return `(
-    SELECT count(*)::integer FROM messages
-    WHERE messages.walk_id = ${walkIdSql} AND messages.user_id <> ${viewerIdSql} AND messages.body IS NOT NULL
+export const UNREAD_MESSAGE_COUNT_SQL = `(
+  SELECT count(*)::int FROM (
+    SELECT FROM messages
+    WHERE messages.walk_id = walks.id AND messages.user_id <> $1 AND messages.body IS NOT NULL
+      AND NOT ${getHasBlockedSql('$1', 'messages.user_id')}
       AND messages.sequence_number > coalesce((
         SELECT positions.sequence_number FROM chat_read_positions AS positions
-        WHERE positions.walk_id = ${walkIdSql} AND positions.user_id = ${viewerIdSql}
+        WHERE positions.walk_id = walks.id AND positions.user_id = $1
       ), 0)
-      AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ${viewerIdSql} AND blocked_id = messages.user_id)
-  )`;
-}
+    LIMIT ${MAX_UNREAD_MESSAGE_COUNT}
+  ) AS unread_messages
+)`;
 
 export async function selectReadPosition(database: Database, walkId: string, userId: string): Promise<number> {
   const { rows } = await database.query<{ sequenceNumber: number }>(

@@ -1,7 +1,8 @@
 import type { PhotoComment } from '@sidelight/contracts';
+import type { PageRange } from '../database/pagination.ts';
 import type { Database } from '../database/pool.ts';
-import type { AlbumViewer, CreationSortKey } from './albumViewer.model.ts';
-import { toUserSummary, USER_SUMMARY_JSON, type UserSummaryRow } from './userSummary.model.ts';
+import type { AlbumViewer } from './albumViewer.ts';
+import { getUserSummarySql, toUserSummary, type UserSummaryRow } from './userSummary.model.ts';
 
 interface NewComment {
   photoId: string;
@@ -18,7 +19,7 @@ interface CommentRow extends Omit<NewComment, 'clientId'> {
 
 const COMMENT_COLUMNS = `
   comments.id, comments.photo_id AS "photoId", comments.user_id AS "userId", comments.body,
-  comments.created_at AS "createdAt", ${USER_SUMMARY_JSON} AS author`;
+  comments.created_at AS "createdAt", ${getUserSummarySql('comments.user_id')} AS author`;
 
 function toComment(row: CommentRow): PhotoComment {
   return { ...row, author: toUserSummary(row.author), createdAt: row.createdAt.toISOString() };
@@ -28,14 +29,15 @@ function toComment(row: CommentRow): PhotoComment {
 export async function selectComments(
   database: Database,
   viewer: AlbumViewer,
-  { photoId, after, limit }: { photoId: string; after: CreationSortKey | null; limit: number },
+  photoId: string,
+  { after, limit }: PageRange,
 ): Promise<PhotoComment[]> {
   const { rows } = await database.query<CommentRow>(
-    `SELECT ${COMMENT_COLUMNS} FROM comments JOIN users ON users.id = comments.user_id
+    `SELECT ${COMMENT_COLUMNS} FROM comments
      WHERE comments.photo_id = $1 AND comments.user_id <> ALL($2)
        AND ($3::timestamptz IS NULL OR (comments.created_at, comments.id) > ($3, $4::uuid))
      ORDER BY comments.created_at, comments.id LIMIT $5`,
-    [photoId, viewer.excludedUserIds, after && new Date(after[0]), after?.[1], limit],
+    [photoId, viewer.excludedUserIds, after?.time, after?.id, limit],
   );
   return rows
     .map(toComment)
@@ -43,11 +45,10 @@ export async function selectComments(
 }
 
 export async function findComment(database: Database, commentId: string): Promise<PhotoComment | null> {
-  const { rows } = await database.query<CommentRow>(
-    `SELECT ${COMMENT_COLUMNS} FROM comments JOIN users ON users.id = comments.user_id WHERE comments.id = $1`,
-    [commentId],
-  );
-  return rows.length > 0 ? toComment(rows[0]) : null;
+  const { rows } = await database.query<CommentRow>(`SELECT ${COMMENT_COLUMNS} FROM comments WHERE comments.id = $1`, [
+    commentId,
+  ]);
+  return rows.map(toComment).at(0) ?? null;
 }
 
 export async function findCommentByClientId(
@@ -55,19 +56,17 @@ export async function findCommentByClientId(
   { photoId, userId, clientId }: { photoId: string; userId: string; clientId: string },
 ): Promise<PhotoComment | null> {
   const { rows } = await database.query<CommentRow>(
-    `SELECT ${COMMENT_COLUMNS} FROM comments JOIN users ON users.id = comments.user_id
+    `SELECT ${COMMENT_COLUMNS} FROM comments
      WHERE comments.photo_id = $1 AND comments.user_id = $2 AND comments.client_id = $3`,
     [photoId, userId, clientId],
   );
-  return rows.length > 0 ? toComment(rows[0]) : null;
+  return rows.map(toComment).at(0) ?? null;
 }
 
 export async function insertComment(database: Database, comment: NewComment): Promise<PhotoComment> {
   const { rows } = await database.query<CommentRow>(
-    `WITH inserted AS (
-       INSERT INTO comments (photo_id, user_id, client_id, body, created_at) VALUES ($1, $2, $3, $4, $5) RETURNING *
-     )
-     SELECT ${COMMENT_COLUMNS} FROM inserted AS comments JOIN users ON users.id = comments.user_id`,
+    `INSERT INTO comments (photo_id, user_id, client_id, body, created_at) VALUES ($1, $2, $3, $4, $5)
+     RETURNING ${COMMENT_COLUMNS}`,
     [comment.photoId, comment.userId, comment.clientId, comment.body, comment.createdAt],
   );
   return toComment(rows[0]);

@@ -1,24 +1,29 @@
 import type { UserSummary } from '@sidelight/contracts';
 import type { Database } from '../database/pool.ts';
+import { getIsBlockPairSql } from './block.model.ts';
 import { toUserSummary, USER_SUMMARY_JSON, type UserSummaryRow } from './userSummary.model.ts';
 
-/** SQL query of the walks on which user `$1` was confirmed and which had ended at time `$2`. */
-export const ENDED_WALKS_SQL = `
-  SELECT walks.id, walks.host_id, walks.title, walks.start_at, walks.route_distance_m, walks.cover_file_id
-  FROM participations JOIN walks ON walks.id = participations.walk_id
-  WHERE participations.user_id = $1 AND participations.state = 'confirmed'
-    AND walks.status = 'published' AND walks.end_at <= $2`;
+/** SQL query of the walks on which the user `userIdSql` was confirmed and which had ended at time `$2`. */
+export function getEndedWalksSql(userIdSql: string): string {
+  return `
+    SELECT walks.id, walks.host_id, walks.title, walks.start_at, walks.route_distance_m, walks.cover_file_id
+    FROM participations JOIN walks ON walks.id = participations.walk_id
+    WHERE participations.user_id = ${userIdSql} AND participations.state = 'confirmed'
+      AND walks.status = 'published' AND walks.end_at <= $2`;
+}
 
-/** SQL query with one row per walk of `ENDED_WALKS_SQL` and other member, whose id is in `user_id`. */
+/**
+ * SQL query with one row per ended walk of user `$1` and other member, whose id is in `user_id`. `ended_walks` is
+ * materialized because among many small walks the planner would otherwise look a walk up once per member.
+ */
 const SHARED_WALKS_SQL = `
-  SELECT members.user_id, ended_walks.*
-  FROM (${ENDED_WALKS_SQL}) AS ended_walks
+  WITH ended_walks AS MATERIALIZED (${getEndedWalksSql('$1')})
+  SELECT members.user_id, ended_walks.* FROM ended_walks
   JOIN participations AS members ON members.walk_id = ended_walks.id AND members.state = 'confirmed'
   WHERE members.user_id <> $1`;
 
 /** SQL condition under which a row of `users` can be a connection of user `$1`. */
-export const IS_CONNECTABLE_SQL = `
-  users.deleted_at IS NULL AND users.id NOT IN (SELECT other_user_id FROM block_pairs WHERE user_id = $1)`;
+export const IS_CONNECTABLE_SQL = `users.deleted_at IS NULL AND NOT ${getIsBlockPairSql('$1', 'users.id')}`;
 
 /** The map has an entry for each of `otherUserIds` who is a connection of `userId`, and none for the others. */
 export async function selectSharedWalkCounts(
@@ -28,10 +33,12 @@ export async function selectSharedWalkCounts(
   now: Date,
 ): Promise<Map<string, number>> {
   const { rows } = await database.query<{ id: string; sharedWalkCount: number }>(
-    `SELECT users.id, count(*)::int AS "sharedWalkCount"
-     FROM (${SHARED_WALKS_SQL}) AS shared_walks JOIN users ON users.id = shared_walks.user_id
-     WHERE shared_walks.user_id = ANY($3) AND ${IS_CONNECTABLE_SQL}
-     GROUP BY users.id`,
+    `SELECT users.id, counts.walk_count AS "sharedWalkCount"
+     FROM (
+       SELECT user_id, count(*)::int AS walk_count FROM (${SHARED_WALKS_SQL}) AS shared_walks
+       WHERE user_id = ANY($3) GROUP BY user_id
+     ) AS counts
+     JOIN users ON users.id = counts.user_id WHERE ${IS_CONNECTABLE_SQL}`,
     [userId, now, otherUserIds],
   );
   return new Map(rows.map((row) => [row.id, row.sharedWalkCount]));
@@ -79,27 +86,4 @@ export async function selectNewConnections(
     [userId, now, walkId],
   );
   return rows.map((row) => toUserSummary(row.user));
-}
-
-/** The photos that `viewerId` sees in the albums of `walkIds`. */
-export async function countVisiblePhotos(database: Database, viewerId: string, walkIds: string[]): Promise<number> {
-  const { rows } = await database.query<{ photoCount: number }>(
-    `SELECT count(*)::int AS "photoCount" FROM photos
-     WHERE walk_id = ANY($2) AND user_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = $1)`,
-    [viewerId, walkIds],
-  );
-  return rows[0].photoCount;
-}
-
-export async function selectUpcomingHostedWalkIds(
-  database: Database,
-  hostId: string,
-  now: Date,
-  limit: number,
-): Promise<string[]> {
-  const { rows } = await database.query<{ id: string }>(
-    `SELECT id FROM walks WHERE host_id = $1 AND status = 'published' AND start_at > $2 ORDER BY start_at, id LIMIT $3`,
-    [hostId, now, limit],
-  );
-  return rows.map((row) => row.id);
 }

@@ -1,9 +1,9 @@
 import type { ConnectionMatch } from '@sidelight/contracts';
 import type { Database } from '../database/pool.ts';
-import { ENDED_WALKS_SQL } from './connection.model.ts';
+import { getEndedWalksSql } from './connection.model.ts';
 
 /**
- * Common table expressions for the search words in `$3`, after the parameters of `ENDED_WALKS_SQL`.
+ * Common table expressions for the user `$1`, the time `$2` and the search words `$3`.
  * - `ended_walks` numbers the walks from the oldest. It is materialized because among many small walks the planner
  *   would otherwise look a walk up once per member.
  * - `patterns` has one LIKE pattern per word. A Latin word matches the start of a word. Any other matches anywhere,
@@ -13,7 +13,7 @@ import { ENDED_WALKS_SQL } from './connection.model.ts';
 export const SEARCH_TABLES_SQL = `
   ended_walks AS MATERIALIZED (
     SELECT id, title, start_at, row_number() OVER (ORDER BY start_at, id) AS walk_number
-    FROM (${ENDED_WALKS_SQL}) AS unnumbered_walks
+    FROM (${getEndedWalksSql('$1')}) AS unnumbered_walks
   ),
   patterns AS MATERIALIZED (
     SELECT '%' || CASE WHEN word ~ '^[a-z0-9]' THEN to_search_text(word) ELSE ltrim(to_search_text(word)) END || '%'

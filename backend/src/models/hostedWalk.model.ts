@@ -1,5 +1,6 @@
 import { idSchema } from '@sidelight/contracts';
 import { z } from 'zod';
+import type { PageRange } from '../database/pagination.ts';
 import type { Database } from '../database/pool.ts';
 
 export const hostedWalkSortKeySchema = z.object({
@@ -16,7 +17,8 @@ type HostedWalkSortKey = z.infer<typeof hostedWalkSortKeySchema>;
 export async function selectHostedWalkSortKeys(
   database: Database,
   hostId: string,
-  { now, after, limit }: { now: Date; after: HostedWalkSortKey | null; limit: number },
+  now: Date,
+  { after, limit }: PageRange<HostedWalkSortKey>,
 ): Promise<HostedWalkSortKey[]> {
   const { rows } = await database.query<HostedWalkSortKey>(
     `WITH hosted_walks (section_index, sort_value, id) AS (
@@ -35,4 +37,17 @@ export async function selectHostedWalkSortKeys(
     [hostId, now, after?.sectionIndex, after?.sortValue, after?.id, limit],
   );
   return rows;
+}
+
+export async function selectUpcomingHostedWalkIds(
+  database: Database,
+  hostId: string,
+  now: Date,
+  limit: number,
+): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    `SELECT id FROM walks WHERE host_id = $1 AND status = 'published' AND start_at > $2 ORDER BY start_at, id LIMIT $3`,
+    [hostId, now, limit],
+  );
+  return rows.map((row) => row.id);
 }

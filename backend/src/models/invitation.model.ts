@@ -1,12 +1,13 @@
 import type { InvitationState, UserSummary } from '@sidelight/contracts';
 import type { PoolClient } from 'pg';
+import { acquireAdvisoryLock } from '../database/advisoryLock.ts';
 import type { Database } from '../database/pool.ts';
 import { IS_CONNECTABLE_SQL } from './connection.model.ts';
 import { toUserSummary, USER_SUMMARY_JSON, type UserSummaryRow } from './userSummary.model.ts';
 
 /** Serializes the invitations of one user until the transaction ends. Returns their times after `since`, oldest first. */
 export async function lockRecentInvitationTimes(client: PoolClient, inviterId: string, since: Date): Promise<Date[]> {
-  await client.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`invitations:${inviterId}`]);
+  await acquireAdvisoryLock(client, 'invitations', inviterId);
   const { rows } = await client.query<{ createdAt: Date }>(
     'SELECT created_at AS "createdAt" FROM invitations WHERE inviter_id = $1 AND created_at > $2 ORDER BY created_at',
     [inviterId, since],

@@ -1,6 +1,8 @@
 import type { ChangedWalkField, NotificationKind } from '@sidelight/contracts';
 import type { PoolClient } from 'pg';
+import { acquireAdvisoryLock } from '../database/advisoryLock.ts';
 import type { Database } from '../database/pool.ts';
+import { getIsBlockPairSql } from './block.model.ts';
 
 export interface NewNotification {
   kind: NotificationKind;
@@ -26,7 +28,7 @@ export async function insertNotifications(
      FROM users JOIN walks ON walks.id = $2
      WHERE users.id = ANY($1) AND users.id IS DISTINCT FROM $4::uuid
        AND users.deleted_at IS NULL AND users.suspended_at IS NULL
-       AND NOT EXISTS (SELECT FROM block_pairs WHERE user_id = $4 AND other_user_id = users.id)
+       AND NOT ${getIsBlockPairSql('$4', 'users.id')}
      RETURNING id`,
     [userIds, walkId, kind, actorId, photoId, messageId, changedFields, createdAt],
   );
@@ -57,7 +59,7 @@ export async function lockRecentRecipientIds(
   { walkId, kind }: NewNotification,
   cutoff: Date,
 ): Promise<string[]> {
-  await client.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`${kind}:${walkId}`]);
+  await acquireAdvisoryLock(client, kind, walkId);
   const { rows } = await client.query<{ userId: string }>(
     'SELECT user_id AS "userId" FROM notifications WHERE walk_id = $1 AND kind = $2 AND created_at > $3',
     [walkId, kind, cutoff],

@@ -1,6 +1,8 @@
 import type { Attendee, HostDecision, Participation } from '@sidelight/contracts';
 import type { PoolClient } from 'pg';
 import type { Database } from '../database/pool.ts';
+import { getIsBlockPairSql } from './block.model.ts';
+import { getEndedWalksSql } from './connection.model.ts';
 import { FLAIR_JSON, toUserSummary, USER_SUMMARY_JSON, type UserSummaryRow } from './userSummary.model.ts';
 
 interface ParticipationRow extends Pick<Participation, 'id' | 'walkId' | 'userId' | 'state' | 'waitlistPosition'> {
@@ -47,7 +49,7 @@ const ATTENDEE_TABLES = `
 const HAS_WITHDRAWN_SQL = `(
   participations.state = 'withdrawn' OR participations.state = 'declined' AND (
     users.deleted_at IS NOT NULL
-    OR EXISTS (SELECT FROM block_pairs WHERE user_id = users.id AND other_user_id = walks.host_id)
+    OR ${getIsBlockPairSql('users.id', 'walks.host_id')}
   ))`;
 
 function toParticipation({ checkedInAt, requestedAt, decidedAt, ...fields }: ParticipationRow): Participation {
@@ -88,10 +90,7 @@ export async function selectAttendees(
   const { rows } = await database.query<AttendeeRow>(
     `SELECT ${PARTICIPATION_COLUMNS}, ${USER_SUMMARY_JSON} AS "user", ${FLAIR_JSON} AS flair,
        participations.queue_number AS "queueNumber",
-       (SELECT count(*)::int
-        FROM participations AS history JOIN walks AS ended_walks ON ended_walks.id = history.walk_id
-        WHERE history.user_id = users.id AND history.state = 'confirmed'
-          AND ended_walks.status = 'published' AND ended_walks.end_at <= $2) AS "walkCount"
+       (SELECT count(*)::int FROM (${getEndedWalksSql('users.id')}) AS ended_walks) AS "walkCount"
      FROM ${ATTENDEE_TABLES}
      WHERE participations.walk_id = $1 AND participations.queue_number > $3 AND NOT ${HAS_WITHDRAWN_SQL}
        AND (participations.state = 'confirmed' OR NOT $4)

@@ -1,8 +1,10 @@
 import type { Exposure, Photo, Photographer } from '@sidelight/contracts';
+import type { PageRange } from '../database/pagination.ts';
 import type { Database } from '../database/pool.ts';
 import { getAlbumImageUrl } from '../media/mediaUrl.ts';
-import type { AlbumViewer, CreationSortKey } from './albumViewer.model.ts';
-import { toUserSummary, USER_SUMMARY_JSON, type UserSummaryRow } from './userSummary.model.ts';
+import type { AlbumViewer } from './albumViewer.ts';
+import { getHasBlockedSql } from './block.model.ts';
+import { getUserSummarySql, toUserSummary, type UserSummaryRow } from './userSummary.model.ts';
 
 export interface PhotoRecord {
   id: string;
@@ -29,18 +31,23 @@ interface PhotoRow extends NewPhoto {
 interface PhotoFilter {
   walkId: string;
   photographerId?: string;
-  before?: CreationSortKey | null;
-  limit: number;
 }
 
 const RECORD_COLUMNS = `
   photos.id, photos.walk_id AS "walkId", photos.user_id AS "userId", photos.file_id AS "fileId"`;
 
-/** For a query that joins `users` and whose $1 is the viewer's `excludedUserIds`. */
+/** For a query whose $1 is the viewer's `excludedUserIds`. */
 const PHOTO_COLUMNS = `${RECORD_COLUMNS},
   photos.client_id AS "clientId", photos.width, photos.height, photos.thumbhash, photos.exposure,
-  photos.created_at AS "createdAt", ${USER_SUMMARY_JSON} AS author,
+  photos.created_at AS "createdAt", ${getUserSummarySql('photos.user_id')} AS author,
   (SELECT count(*)::int FROM comments WHERE photo_id = photos.id AND comments.user_id <> ALL($1)) AS "commentCount"`;
+
+/** SQL expression of the number of photos that user `$1` sees in the albums that `walkConditionSql` selects. */
+export function getVisiblePhotoCountSql(walkConditionSql: string): string {
+  return `(
+    SELECT count(*)::int FROM photos WHERE ${walkConditionSql} AND NOT ${getHasBlockedSql('$1', 'photos.user_id')}
+  )`;
+}
 
 const PLACEHOLDER_FIELDS = {
   isHidden: true,
@@ -69,16 +76,20 @@ export async function findPhotoRecord(database: Database, photoId: string): Prom
 }
 
 export async function findPhoto(database: Database, viewer: AlbumViewer, photoId: string): Promise<Photo | null> {
-  const { rows } = await database.query<PhotoRow>(
-    `SELECT ${PHOTO_COLUMNS} FROM photos JOIN users ON users.id = photos.user_id WHERE photos.id = $2`,
-    [viewer.excludedUserIds, photoId],
-  );
+  const { rows } = await database.query<PhotoRow>(`SELECT ${PHOTO_COLUMNS} FROM photos WHERE photos.id = $2`, [
+    viewer.excludedUserIds,
+    photoId,
+  ]);
   return rows.length > 0 ? toPhoto(rows[0], viewer) : null;
 }
 
 /** Newest first. The subquery limits the rows before authors and comment counts are read. */
-export async function selectPhotos(database: Database, viewer: AlbumViewer, filter: PhotoFilter): Promise<Photo[]> {
-  const { walkId, photographerId, before, limit } = filter;
+export async function selectPhotos(
+  database: Database,
+  viewer: AlbumViewer,
+  { walkId, photographerId }: PhotoFilter,
+  { after, limit }: PageRange,
+): Promise<Photo[]> {
   const { rows } = await database.query<PhotoRow>(
     `SELECT ${PHOTO_COLUMNS}
      FROM (
@@ -88,9 +99,8 @@ export async function selectPhotos(database: Database, viewer: AlbumViewer, filt
          AND ($4::timestamptz IS NULL OR (created_at, id) < ($4, $5::uuid))
        ORDER BY created_at DESC, id DESC LIMIT $6
      ) AS photos
-     JOIN users ON users.id = photos.user_id
      ORDER BY photos.created_at DESC, photos.id DESC`,
-    [viewer.excludedUserIds, walkId, photographerId, before && new Date(before[0]), before?.[1], limit],
+    [viewer.excludedUserIds, walkId, photographerId, after?.time, after?.id, limit],
   );
   return rows.map((row) => toPhoto(row, viewer));
 }
@@ -101,16 +111,20 @@ export async function selectPhotographers(
   walkId: string,
 ): Promise<Photographer[]> {
   const { rows } = await database.query<{ user: UserSummaryRow; photoCount: number }>(
-    `SELECT ${USER_SUMMARY_JSON} AS "user", counts.photo_count AS "photoCount"
-     FROM (
-       SELECT user_id, count(*)::int AS photo_count FROM photos
-       WHERE walk_id = $2 AND user_id <> ALL($1) GROUP BY user_id
-     ) AS counts
-     JOIN users ON users.id = counts.user_id
-     ORDER BY users.id = $3 DESC, counts.photo_count DESC, users.display_name, users.id`,
+    `SELECT ${getUserSummarySql('photos.user_id')} AS "user", count(*)::int AS "photoCount"
+     FROM photos WHERE walk_id = $2 AND user_id <> ALL($1) GROUP BY user_id
+     ORDER BY user_id = $3 DESC, count(*) DESC, (SELECT search_name FROM users WHERE id = user_id), user_id`,
     [viewer.excludedUserIds, walkId, viewer.id],
   );
   return rows.map(({ user, photoCount }) => ({ user: toUserSummary(user), photoCount }));
+}
+
+export async function countVisiblePhotos(database: Database, viewerId: string, walkIds: string[]): Promise<number> {
+  const { rows } = await database.query<{ photoCount: number }>(
+    `SELECT ${getVisiblePhotoCountSql('photos.walk_id = ANY($2)')} AS "photoCount"`,
+    [viewerId, walkIds],
+  );
+  return rows[0].photoCount;
 }
 
 export async function selectUserUploads(

@@ -6,11 +6,15 @@ export interface PushDevice extends PushToken {
   sessionId: string;
 }
 
-/** Replaces the session's previous token, and takes the token over from any other session. */
+/**
+ * Replaces the session's previous token, and takes the token over from any other session. Stores nothing for a session
+ * that was revoked after the request was authenticated.
+ */
 export async function upsertPushDevice(database: Database, device: PushDevice): Promise<void> {
   await database.query(
     `WITH replaced AS (DELETE FROM push_devices WHERE session_id = $4 AND token <> $1)
-     INSERT INTO push_devices (token, platform, user_id, session_id) VALUES ($1, $2, $3, $4)
+     INSERT INTO push_devices (token, platform, user_id, session_id)
+     SELECT $1, $2, $3, id FROM sessions WHERE id = $4 FOR KEY SHARE
      ON CONFLICT (token) DO UPDATE SET platform = $2, user_id = $3, session_id = $4`,
     [device.token, device.platform, device.userId, device.sessionId],
   );

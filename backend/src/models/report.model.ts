@@ -1,4 +1,6 @@
 import type { ReportInput, ReportTargetType } from '@sidelight/contracts';
+import type { PoolClient } from 'pg';
+import { acquireAdvisoryLock } from '../database/advisoryLock.ts';
 import type { Database } from '../database/pool.ts';
 
 export interface ReportTarget {
@@ -73,8 +75,10 @@ export async function insertReport(
   return rows[0].id;
 }
 
-export async function countReportsSince(database: Database, reporterId: string, since: Date): Promise<number> {
-  const { rows } = await database.query<{ reportCount: number }>(
+/** Serializes the reports of one user until the transaction ends. Returns the number that they made after `since`. */
+export async function lockRecentReportCount(client: PoolClient, reporterId: string, since: Date): Promise<number> {
+  await acquireAdvisoryLock(client, 'reports', reporterId);
+  const { rows } = await client.query<{ reportCount: number }>(
     'SELECT count(*)::int AS "reportCount" FROM reports WHERE reporter_id = $1 AND created_at > $2',
     [reporterId, since],
   );

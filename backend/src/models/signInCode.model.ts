@@ -1,4 +1,5 @@
 import type { PoolClient } from 'pg';
+import { acquireAdvisoryLock } from '../database/advisoryLock.ts';
 import type { Database } from '../database/pool.ts';
 
 interface NewSignInCode {
@@ -16,7 +17,7 @@ export interface SignInCode extends NewSignInCode {
 
 /** Returns the codes of `email`, newest first. The lock is advisory because a first request has no row to lock. */
 export async function lockSignInCodes(client: PoolClient, email: string): Promise<SignInCode[]> {
-  await client.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [email]);
+  await acquireAdvisoryLock(client, 'sign_in_codes', email);
   const { rows } = await client.query<SignInCode>(
     `SELECT id, email, code_hmac AS "codeHmac", ip_address AS "ipAddress", attempt_count AS "attemptCount",
        is_used AS "isUsed", created_at AS "createdAt"

@@ -1,6 +1,6 @@
 import type { Flair, UserSummary } from '@sidelight/contracts';
 import type { Database } from '../database/pool.ts';
-import { ENDED_WALKS_SQL } from './connection.model.ts';
+import { getEndedWalksSql } from './connection.model.ts';
 import { FLAIR_JSON, toUserSummary, USER_SUMMARY_JSON, type UserSummaryRow } from './userSummary.model.ts';
 
 export interface ProfileRecord {
@@ -27,7 +27,7 @@ export async function countEndedWalks(
 ): Promise<{ walkCount: number; hostedWalkCount: number }> {
   const { rows } = await database.query<{ walkCount: number; hostedWalkCount: number }>(
     `SELECT count(*)::int AS "walkCount", count(*) FILTER (WHERE host_id = $1)::int AS "hostedWalkCount"
-     FROM (${ENDED_WALKS_SQL}) AS ended_walks`,
+     FROM (${getEndedWalksSql('$1')}) AS ended_walks`,
     [userId, now],
   );
   return rows[0];

@@ -1,6 +1,7 @@
-import { DEFAULT_CAPACITY, type MeetingPoint, type Route, type WalkStatus } from '@sidelight/contracts';
+import { DEFAULT_CAPACITY, type MeetingPoint, type Route, type Walk, type WalkStatus } from '@sidelight/contracts';
 import type { PoolClient } from 'pg';
 import type { Database } from '../database/pool.ts';
+import { getPublicImageUrl } from '../media/mediaUrl.ts';
 import { createRouteOutline } from '../walks/routeOutline.ts';
 
 /** A walk row without its route, which is large and which few rules need. */
@@ -51,6 +52,16 @@ export const WALK_COLUMNS = `
   ) END AS "meetingPoint",
   walks.cancellation_note AS "cancellationNote", walks.source_walk_id AS "sourceWalkId",
   walks.created_at AS "createdAt", walks.updated_at AS "updatedAt"`;
+
+export type WalkCover = Pick<Walk, 'coverUrl' | 'coverThumbnailUrl' | 'coverThumbhash'>;
+
+export function toWalkCover(fileId: string | null, thumbhash: string | null): WalkCover {
+  return {
+    coverUrl: getPublicImageUrl(fileId, 'full'),
+    coverThumbnailUrl: getPublicImageUrl(fileId, 'thumbnail'),
+    coverThumbhash: thumbhash,
+  };
+}
 
 export async function findWalk(database: Database, walkId: string): Promise<WalkRecord | null> {
   const { rows } = await database.query<WalkRecord>(`SELECT ${WALK_COLUMNS} FROM walks WHERE id = $1`, [walkId]);
@@ -128,4 +139,15 @@ export async function markWalkCancelled(
 
 export async function deleteWalkRow(client: PoolClient, walkId: string): Promise<void> {
   await client.query('DELETE FROM walks WHERE id = $1', [walkId]);
+}
+
+/** Locks the drafts and active walks of `hostIds`, in the order of their ids so that two callers cannot deadlock. */
+export async function lockUnfinishedWalks(client: PoolClient, hostIds: string[], now: Date): Promise<WalkRecord[]> {
+  const { rows } = await client.query<WalkRecord>(
+    `SELECT ${WALK_COLUMNS} FROM walks
+     WHERE host_id = ANY($1) AND (status = 'draft' OR (status = 'published' AND end_at > $2))
+     ORDER BY id FOR NO KEY UPDATE`,
+    [hostIds, now],
+  );
+  return rows;
 }

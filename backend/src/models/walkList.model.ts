@@ -1,14 +1,9 @@
-import { EARTH_RADIUS_M, idSchema, type MyWalkSection, type Point } from '@sidelight/contracts';
-import { z } from 'zod';
+import { EARTH_RADIUS_M, type MyWalkSection, type Point } from '@sidelight/contracts';
+import type { PageRange, TimeSortKey } from '../database/pagination.ts';
 import type { Database } from '../database/pool.ts';
+import { getIsBlockPairSql } from './block.model.ts';
+import { IS_WALK_VISIBLE_SQL } from './membership.model.ts';
 import { getSearchCells } from './searchCells.ts';
-
-/** `startAt` is text with microseconds, which a `Date` would drop. PostgreSQL has no year 0. */
-export const walkSortKeySchema = z.object({
-  startAt: z.iso.datetime({ precision: 6 }).refine((time) => !time.startsWith('0000')),
-  id: idSchema,
-});
-export type WalkSortKey = z.infer<typeof walkSortKeySchema>;
 
 interface NearbySearch {
   viewerId: string;
@@ -17,13 +12,7 @@ interface NearbySearch {
   now: Date;
 }
 
-interface PageRange {
-  after: WalkSortKey | null;
-  limit: number;
-}
-
-const SORT_KEY_COLUMNS = `
-  walks.id, to_char(walks.start_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"') AS "startAt"`;
+const SORT_KEY_COLUMNS = 'walks.start_at AS time, walks.id';
 
 const CELL_TABLES = 'unnest($1::float8[]) AS cell_lat CROSS JOIN unnest($2::float8[]) AS cell_lng';
 
@@ -33,15 +22,13 @@ const CELL_WALKS_SQL = `
   SELECT id, start_at FROM walks
   WHERE status = 'published' AND floor(meeting_lat) = cell_lat AND floor(meeting_lng) = cell_lng AND start_at > $3
     AND cosd(meeting_lat - $4) - cosd(meeting_lat) * cosd($4) * (1 - cosd(meeting_lng - $5)) >= $6
-    AND host_id NOT IN (SELECT other_user_id FROM block_pairs WHERE user_id = $7)
+    AND NOT ${getIsBlockPairSql('$7', 'host_id')}
     AND (SELECT suspended_at IS NULL FROM users WHERE users.id = host_id)`;
 
-// As in `getVisibleWalk`, a block with the host hides a walk unless the user is still a member.
 const OWN_WALKS_SQL = `
   FROM participations JOIN walks ON walks.id = participations.walk_id
   WHERE participations.user_id = $1 AND participations.state <> 'withdrawn' AND walks.status <> 'draft'
-    AND (participations.state = 'confirmed'
-      OR walks.host_id NOT IN (SELECT other_user_id FROM block_pairs WHERE user_id = $1))`;
+    AND ${IS_WALK_VISIBLE_SQL}`;
 
 /** Parameters `$1` to `$7` of `CELL_TABLES` and `CELL_WALKS_SQL`. */
 function getNearbyParameters({ viewerId, center, radiusM, now }: NearbySearch): unknown[] {
@@ -54,14 +41,14 @@ export async function selectNearbyWalkKeys(
   database: Database,
   search: NearbySearch,
   { after, limit }: PageRange,
-): Promise<WalkSortKey[]> {
-  const { rows } = await database.query<WalkSortKey>(
+): Promise<TimeSortKey[]> {
+  const { rows } = await database.query<TimeSortKey>(
     `SELECT ${SORT_KEY_COLUMNS} FROM ${CELL_TABLES} CROSS JOIN LATERAL (
        ${CELL_WALKS_SQL} AND ($8::timestamptz IS NULL OR (start_at, id) > ($8, $9))
        ORDER BY start_at, id LIMIT $10
      ) AS walks
      ORDER BY walks.start_at, walks.id LIMIT $10`,
-    [...getNearbyParameters(search), after?.startAt, after?.id, limit],
+    [...getNearbyParameters(search), after?.time, after?.id, limit],
   );
   return rows;
 }
@@ -82,14 +69,14 @@ export async function selectOwnWalkKeys(
   database: Database,
   { userId, section, now }: { userId: string; section: MyWalkSection | undefined; now: Date },
   { after, limit }: PageRange,
-): Promise<WalkSortKey[]> {
+): Promise<TimeSortKey[]> {
   const [comparison, direction] = section === 'upcoming' ? ['>', 'ASC'] : ['<', 'DESC'];
-  const { rows } = await database.query<WalkSortKey>(
+  const { rows } = await database.query<TimeSortKey>(
     `SELECT ${SORT_KEY_COLUMNS} ${OWN_WALKS_SQL}
        AND CASE $2::text WHEN 'upcoming' THEN walks.end_at > $3 WHEN 'past' THEN walks.end_at <= $3 ELSE true END
        AND ($4::timestamptz IS NULL OR (walks.start_at, walks.id) ${comparison} ($4, $5))
      ORDER BY walks.start_at ${direction}, walks.id ${direction} LIMIT $6`,
-    [userId, section, now, after?.startAt, after?.id, limit],
+    [userId, section, now, after?.time, after?.id, limit],
   );
   return rows;
 }

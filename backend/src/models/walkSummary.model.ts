@@ -1,12 +1,12 @@
-import type { UserSummary, WalkSummary } from '@sidelight/contracts';
+import type { PublishedWalkSummary, UserSummary, WalkSummary } from '@sidelight/contracts';
 import type { Database } from '../database/pool.ts';
-import { getPublicImageUrl } from '../media/mediaUrl.ts';
 import { getWalkLightKind } from '../walks/light.ts';
 import { getUtcOffsetMinutes } from '../walks/timeZone.ts';
-import { getUnreadMessageCountSql } from './chatReadPosition.model.ts';
+import { UNREAD_MESSAGE_COUNT_SQL } from './chatReadPosition.model.ts';
 import { WAITLIST_POSITION_SQL } from './participation.model.ts';
-import { toUserSummary, USER_SUMMARY_JSON, type UserSummaryRow } from './userSummary.model.ts';
-import { WALK_COLUMNS, type WalkRecord } from './walk.model.ts';
+import { getVisiblePhotoCountSql } from './photo.model.ts';
+import { getUserSummarySql, toUserSummary, USER_SUMMARY_JSON, type UserSummaryRow } from './userSummary.model.ts';
+import { toWalkCover, WALK_COLUMNS, type WalkRecord } from './walk.model.ts';
 
 type QueriedField =
   | 'confirmedCount'
@@ -25,27 +25,25 @@ interface WalkSummaryRow extends WalkRecord, Pick<WalkSummary, QueriedField> {
 }
 
 // $1 is the viewer's id and $2 the walk ids. The joined `participations` row is the viewer's own.
+// Planning takes longer than running, so the statement is named. The subquery around $2 hides the number of ids from
+// the planner, which would otherwise plan again for each short list.
 const WALK_SUMMARIES_SQL = `
-  SELECT ${WALK_COLUMNS}, ${USER_SUMMARY_JSON} AS host,
+  SELECT ${WALK_COLUMNS}, ${getUserSummarySql('walks.host_id')} AS host,
     walks.route_outline AS "routeOutline", walks.route_distance_m AS "routeDistanceM",
     counts.confirmed AS "confirmedCount", counts.waitlisted AS "waitlistCount",
     CASE WHEN walks.host_id = $1 THEN counts.requested ELSE 0 END AS "requestCount",
     CASE WHEN participations.state = 'confirmed' THEN counts.checked_in ELSE 0 END AS "checkedInCount",
-    CASE WHEN participations.state = 'confirmed' THEN (
-      SELECT count(*)::int FROM photos
-      WHERE photos.walk_id = walks.id
-        AND photos.user_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = $1)
-    ) ELSE 0 END AS "photoCount",
-    CASE WHEN participations.state = 'confirmed' THEN ${getUnreadMessageCountSql('walks.id', '$1')}
+    CASE WHEN participations.state = 'confirmed' THEN ${getVisiblePhotoCountSql('photos.walk_id = walks.id')}
+      ELSE 0 END AS "photoCount",
+    CASE WHEN participations.state = 'confirmed' THEN ${UNREAD_MESSAGE_COUNT_SQL}
       ELSE 0 END AS "unreadMessageCount",
     CASE WHEN participations.id IS NOT NULL THEN json_build_object(
       'id', participations.id, 'state', participations.state, 'checkedIn', participations.checked_in_at IS NOT NULL,
       'waitlistPosition', ${WAITLIST_POSITION_SQL}
     ) END AS participation,
     (SELECT count(*) > 0 FROM invitations WHERE walk_id = walks.id AND invitee_id = $1) AS "isInvited"
-  FROM unnest($2::uuid[]) WITH ORDINALITY AS selection (walk_id, sort_index)
+  FROM unnest((SELECT $2::uuid[])) WITH ORDINALITY AS selection (walk_id, sort_index)
   JOIN walks ON walks.id = selection.walk_id
-  JOIN users ON users.id = walks.host_id
   LEFT JOIN participations ON participations.walk_id = walks.id AND participations.user_id = $1
   CROSS JOIN LATERAL (
     SELECT
@@ -63,8 +61,22 @@ export async function selectWalkSummaries(
   viewerId: string,
   walkIds: string[],
 ): Promise<WalkSummary[]> {
-  const { rows } = await database.query<WalkSummaryRow>(WALK_SUMMARIES_SQL, [viewerId, walkIds]);
+  const { rows } = await database.query<WalkSummaryRow>({
+    name: 'select_walk_summaries',
+    text: WALK_SUMMARIES_SQL,
+    values: [viewerId, walkIds],
+  });
   return rows.map(toWalkSummary);
+}
+
+/** As `selectWalkSummaries`, without drafts. */
+export async function selectPublishedWalkSummaries(
+  database: Database,
+  viewerId: string,
+  walkIds: string[],
+): Promise<PublishedWalkSummary[]> {
+  const walks = await selectWalkSummaries(database, viewerId, walkIds);
+  return walks.filter((walk) => walk.status !== 'draft');
 }
 
 /** The host first, then the others in the order in which they joined. */
@@ -87,9 +99,7 @@ function toWalkSummary(row: WalkSummaryRow): WalkSummary {
     host: toUserSummary(row.host),
     status: row.status,
     title: row.title,
-    coverUrl: getPublicImageUrl(row.coverFileId, 'full'),
-    coverThumbnailUrl: getPublicImageUrl(row.coverFileId, 'thumbnail'),
-    coverThumbhash: row.coverThumbhash,
+    ...toWalkCover(row.coverFileId, row.coverThumbhash),
     startAt: row.startAt && row.startAt.toISOString(),
     endAt: row.endAt && row.endAt.toISOString(),
     timeZone: row.timeZone,

@@ -1,14 +1,13 @@
-import { canDeleteAlbumContent } from '@sidelight/contracts';
 import type { PoolClient } from 'pg';
 import type { ServiceContext } from '../context.ts';
 import type { Database } from '../database/pool.ts';
 import { ApiError } from '../errors.ts';
-import { selectBlockedUserIds, type AlbumViewer } from '../models/albumViewer.model.ts';
-import { selectBlockerIds } from '../models/block.model.ts';
+import type { AlbumViewer } from '../models/albumViewer.ts';
+import { selectBlockedUserIds, selectBlockerIds } from '../models/block.model.ts';
 import { findPhotoRecord, type PhotoRecord } from '../models/photo.model.ts';
 import { lockWalkRow, type WalkRecord } from '../models/walk.model.ts';
 import { publishAfterCommit } from './realtimeAccess.service.ts';
-import { assertIsMember, getVisibleWalk } from './walkAccess.service.ts';
+import { getMemberWalk } from './walkAccess.service.ts';
 
 interface AlbumAccess {
   walk: WalkRecord;
@@ -21,8 +20,7 @@ interface PhotoAccess extends AlbumAccess {
 
 /** Rejects unless the user is a member of the walk. */
 export async function getAlbumAccess(database: Database, walkId: string, userId: string): Promise<AlbumAccess> {
-  const walk = await getVisibleWalk(database, walkId, userId);
-  assertIsMember(walk);
+  const walk = await getMemberWalk(database, walkId, userId);
 
   const blockedUserIds = await selectBlockedUserIds(database, userId);
   const viewer =
@@ -47,12 +45,6 @@ export async function lockPhotoAccess(client: PoolClient, photoId: string, userI
   const photo = await findPhotoRecord(client, photoId);
   if (photo) await lockWalkRow(client, photo.walkId);
   return getPhotoAccess(client, photoId, userId);
-}
-
-export function assertCanDelete(content: { userId: string }, walk: WalkRecord, userId: string): void {
-  if (!canDeleteAlbumContent(content, walk, userId)) {
-    throw new ApiError(403, 'NOT_THE_AUTHOR', 'Only its author or the host can remove this.');
-  }
 }
 
 /** Announces a change of content by `authorId` to the members who see it. Call it after the commit. */

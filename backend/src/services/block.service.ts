@@ -1,24 +1,15 @@
-import { idSchema, type BlockedUserPage } from '@sidelight/contracts';
-import { z } from 'zod';
+import type { BlockedUserPage } from '@sidelight/contracts';
 import type { ServiceContext } from '../context.ts';
-import { cursorTimeSchema } from '../database/cursorTime.ts';
-import { createPage, decodeCursor } from '../database/pagination.ts';
+import { createPage, getPageRange, timeSortKeySchema } from '../database/pagination.ts';
 import { runInTransaction } from '../database/pool.ts';
 import { ApiError } from '../errors.ts';
-import {
-  countBlockedUsers,
-  deleteBlock,
-  insertBlock,
-  lockUnfinishedWalks,
-  selectBlockedUsers,
-} from '../models/block.model.ts';
+import { countBlockedUsers, deleteBlock, insertBlock, selectBlockedUsers } from '../models/block.model.ts';
+import { lockUnfinishedWalks } from '../models/walk.model.ts';
 import { releaseSpot } from './participation.service.ts';
 import { publishBlockChange, publishWalkChange, revokeRealtimeAccess } from './realtimeAccess.service.ts';
 import { getProfileRecord } from './user.service.ts';
 
 const PAGE_SIZE = 50;
-
-const cursorSchema = z.object({ blockedAt: cursorTimeSchema, userId: idSchema });
 
 export async function blockUser(context: ServiceContext, blockerId: string, blockedId: string): Promise<void> {
   if (blockerId === blockedId) throw new ApiError(400, 'CANNOT_BLOCK_SELF', 'You can’t block yourself.');
@@ -54,15 +45,14 @@ export async function listBlockedUsers(
   blockerId: string,
   cursor: string | undefined,
 ): Promise<BlockedUserPage> {
-  const after = decodeCursor(cursor, cursorSchema);
-  const rows = await selectBlockedUsers(context.databasePool, blockerId, after, PAGE_SIZE + 1);
-  const page = createPage(rows, PAGE_SIZE, ({ user, blockedAt }) => ({
-    blockedAt: blockedAt.getTime(),
-    userId: user.id,
-  }));
+  const [rows, totalCount] = await Promise.all([
+    selectBlockedUsers(context.databasePool, blockerId, getPageRange(cursor, timeSortKeySchema, PAGE_SIZE)),
+    countBlockedUsers(context.databasePool, blockerId),
+  ]);
+  const page = createPage(rows, PAGE_SIZE, ({ user, blockedAt }) => ({ time: blockedAt, id: user.id }));
   return {
     items: page.items.map(({ user, blockedAt }) => ({ user, blockedAt: blockedAt.toISOString() })),
     nextCursor: page.nextCursor,
-    totalCount: await countBlockedUsers(context.databasePool, blockerId),
+    totalCount,
   };
 }

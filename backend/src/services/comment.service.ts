@@ -1,6 +1,6 @@
 import type { CommentInput, Page, PhotoComment } from '@sidelight/contracts';
 import type { ServiceContext } from '../context.ts';
-import { createPage } from '../database/pagination.ts';
+import { createPage, getCreationSortKey, getPageRange, timeSortKeySchema } from '../database/pagination.ts';
 import { runInTransaction } from '../database/pool.ts';
 import { ApiError } from '../errors.ts';
 import {
@@ -10,11 +10,10 @@ import {
   insertComment,
   selectComments,
 } from '../models/comment.model.ts';
-import { selectWalkRelation } from '../models/membership.model.ts';
-import { assertCanDelete, getPhotoAccess, lockPhotoAccess, publishAlbumChange } from './albumAccess.service.ts';
-import { decodeCreationCursor, getCreationSortKey } from './albumPagination.ts';
+import { findUserParticipation } from '../models/participation.model.ts';
+import { getPhotoAccess, lockPhotoAccess, publishAlbumChange } from './albumAccess.service.ts';
 import { enqueueNotifications } from './notification.service.ts';
-import { assertWalkNotCancelled } from './walkAccess.service.ts';
+import { assertCanDelete, assertWalkNotCancelled } from './walkAccess.service.ts';
 
 const PAGE_SIZE = 50;
 
@@ -25,8 +24,8 @@ export async function listComments(
   cursor: string | undefined,
 ): Promise<Page<PhotoComment>> {
   const { viewer } = await getPhotoAccess(context.databasePool, photoId, userId);
-  const filter = { photoId, after: decodeCreationCursor(cursor), limit: PAGE_SIZE + 1 };
-  return createPage(await selectComments(context.databasePool, viewer, filter), PAGE_SIZE, getCreationSortKey);
+  const range = getPageRange(cursor, timeSortKeySchema, PAGE_SIZE);
+  return createPage(await selectComments(context.databasePool, viewer, photoId, range), PAGE_SIZE, getCreationSortKey);
 }
 
 /** A repeated `clientId` returns the saved comment. */
@@ -44,8 +43,8 @@ export async function addComment(
 
     const createdAt = context.clock.getCurrentTime();
     const comment = await insertComment(client, { photoId, userId, clientId, body, createdAt });
-    const photographer = await selectWalkRelation(client, walk, photo.userId);
-    if (photographer.isMember) {
+    const photographerParticipation = await findUserParticipation(client, walk.id, photo.userId);
+    if (photographerParticipation?.state === 'confirmed') {
       await enqueueNotifications(client, [photo.userId], {
         kind: 'photo_commented',
         walkId: walk.id,

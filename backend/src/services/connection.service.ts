@@ -8,14 +8,10 @@ import {
 import type { ServiceContext } from '../context.ts';
 import { createPage, decodeCursor } from '../database/pagination.ts';
 import { ApiError } from '../errors.ts';
-import {
-  countVisiblePhotos,
-  selectNewConnections,
-  selectSharedWalkCounts,
-  selectSharedWalks,
-  selectUpcomingHostedWalkIds,
-} from '../models/connection.model.ts';
-import { selectWalkSummaries } from '../models/walkSummary.model.ts';
+import { selectNewConnections, selectSharedWalkCounts, selectSharedWalks } from '../models/connection.model.ts';
+import { selectUpcomingHostedWalkIds } from '../models/hostedWalk.model.ts';
+import { countVisiblePhotos } from '../models/photo.model.ts';
+import { selectPublishedWalkSummaries } from '../models/walkSummary.model.ts';
 import { getProfileRecord } from './user.service.ts';
 import { assertIsMember, getVisibleWalk } from './walkAccess.service.ts';
 
@@ -28,15 +24,6 @@ export async function assertIsConnection(context: ServiceContext, userId: string
   if (!sharedWalkCounts.has(otherUserId)) {
     throw new ApiError(404, 'CONNECTION_NOT_FOUND', 'This person isn’t in your Connections.');
   }
-}
-
-export async function getPublishedWalkSummaries(
-  context: ServiceContext,
-  viewerId: string,
-  walkIds: string[],
-): Promise<PublishedWalkSummary[]> {
-  const walks = await selectWalkSummaries(context.databasePool, viewerId, walkIds);
-  return walks.filter((walk) => walk.status !== 'draft');
 }
 
 export async function getConnection(
@@ -55,7 +42,7 @@ export async function getConnection(
   ]);
   const walkIds = sharedWalks.map((walk) => walk.id);
   const [[firstWalk, ...hostedWalks], sharedPhotoCount] = await Promise.all([
-    getPublishedWalkSummaries(context, userId, [walkIds[walkIds.length - 1], ...hostedWalkIds]),
+    selectPublishedWalkSummaries(databasePool, userId, [walkIds[walkIds.length - 1], ...hostedWalkIds]),
     countVisiblePhotos(databasePool, userId, walkIds),
   ]);
 
@@ -94,7 +81,7 @@ export async function listSharedWalks(
   );
   const startIndex = previousWalkId === null ? 0 : walkIds.indexOf(previousWalkId) + 1;
   const page = createPage(walkIds.slice(startIndex), TIMELINE_PAGE_SIZE, (walkId) => walkId);
-  return { ...page, items: await getPublishedWalkSummaries(context, userId, page.items) };
+  return { ...page, items: await selectPublishedWalkSummaries(context.databasePool, userId, page.items) };
 }
 
 /** The people whom the user first met on the walk; empty until it has ended. */

@@ -9,12 +9,11 @@ import {
 } from '@sidelight/contracts';
 import { z } from 'zod';
 import type { ServiceContext } from '../context.ts';
-import { cursorTimeSchema } from '../database/cursorTime.ts';
-import { createPage, decodeCursor } from '../database/pagination.ts';
+import { createPage, cursorTimeSchema, decodeCursor } from '../database/pagination.ts';
 import { selectSharedWalks, type SharedWalk } from '../models/connection.model.ts';
 import { selectConnections } from '../models/connectionList.model.ts';
 import { selectConnectionMatches } from '../models/connectionSearch.model.ts';
-import { getPublishedWalkSummaries } from './connection.service.ts';
+import { selectPublishedWalkSummaries } from '../models/walkSummary.model.ts';
 
 const PAGE_SIZE = 30;
 const TOP_CONNECTION_COUNT = 3;
@@ -47,7 +46,7 @@ export async function listConnections(
 
   const options = { sort, searchWords, asOf, after: position?.sortKey, limit: PAGE_SIZE + 1 };
   const { connections, totalCount } = await selectConnections(context.databasePool, userId, options);
-  const page = createPage(connections, PAGE_SIZE, ({ sortKey }) => ({ asOf: asOf.getTime(), sortKey }));
+  const page = createPage(connections, PAGE_SIZE, ({ sortKey }) => ({ asOf, sortKey }));
 
   const pageUserIds = page.items.map(({ user }) => user.id);
   const matches = isSearch ? await selectConnectionMatches(context.databasePool, userId, pageUserIds, options) : null;
@@ -76,13 +75,13 @@ async function getTopConnections(
   asOf: Date,
 ): Promise<TopConnection[]> {
   const topConnections = connections.slice(0, TOP_CONNECTION_COUNT);
+  const histories = await Promise.all(
+    topConnections.map(({ user }) => selectSharedWalks(context.databasePool, userId, user.id, asOf)),
+  );
   const coverWalkIds: string[] = [];
-  for (const { user } of topConnections) {
-    const sharedWalks = await selectSharedWalks(context.databasePool, userId, user.id, asOf);
-    coverWalkIds.push(chooseCoverWalk(sharedWalks, coverWalkIds).id);
-  }
+  for (const sharedWalks of histories) coverWalkIds.push(chooseCoverWalk(sharedWalks, coverWalkIds).id);
 
-  const walks = await getPublishedWalkSummaries(context, userId, coverWalkIds);
+  const walks = await selectPublishedWalkSummaries(context.databasePool, userId, coverWalkIds);
   return topConnections.map(({ user, sharedWalkCount }, index) => ({ user, sharedWalkCount, walk: walks[index] }));
 }
 

@@ -1,15 +1,11 @@
-import type { Walk } from '@sidelight/contracts';
 import type { PoolClient } from 'pg';
 import type { ServiceContext } from '../context.ts';
 import { runInTransaction } from '../database/pool.ts';
-import { getPublicImageUrl } from '../media/mediaUrl.ts';
 import { updateWalkCover } from '../models/mediaFile.model.ts';
-import type { WalkRecord } from '../models/walk.model.ts';
+import { toWalkCover, type WalkCover, type WalkRecord } from '../models/walk.model.ts';
 import { enqueueFileDeletion, storeImage, type StoredImage } from './media.service.ts';
 import { publishWalkChange } from './realtimeAccess.service.ts';
 import { assertIsHost, assertWalkIsActive, getVisibleWalk, lockVisibleWalk } from './walkAccess.service.ts';
-
-type WalkCover = Pick<Walk, 'coverUrl' | 'coverThumbnailUrl' | 'coverThumbhash'>;
 
 export async function setCover(
   context: ServiceContext,
@@ -27,11 +23,7 @@ export async function setCover(
   });
 
   await publishWalkChange(context, walkId);
-  return {
-    coverUrl: getPublicImageUrl(fileId, 'full'),
-    coverThumbnailUrl: getPublicImageUrl(fileId, 'thumbnail'),
-    coverThumbhash: thumbhash,
-  };
+  return toWalkCover(fileId, thumbhash);
 }
 
 export async function removeCover(context: ServiceContext, walkId: string, userId: string): Promise<void> {

@@ -5,8 +5,7 @@ import { selectWalkRoute, updateWalkFields, upsertDraft, type WalkRecord } from 
 import { getNextWeeklyOccurrence } from '../walks/timeZone.ts';
 import { copyCoverImage } from './media.service.ts';
 import { grantRealtimeAccess, publishWalkChange } from './realtimeAccess.service.ts';
-import { lockHostedWalk } from './walk.service.ts';
-import { assertIsHost, getVisibleWalk } from './walkAccess.service.ts';
+import { assertIsHost, getVisibleWalk, lockHostedWalk } from './walkAccess.service.ts';
 import { getWalk } from './walkQuery.service.ts';
 
 /** Creates a draft with the plan of any of the host's walks and its own copy of the cover. */

@@ -22,9 +22,10 @@ import {
   selectSourceWalkUsers,
 } from '../models/invitation.model.ts';
 import type { WalkRecord } from '../models/walk.model.ts';
-import { assertIsConnection, getPublishedWalkSummaries } from './connection.service.ts';
+import { selectPublishedWalkSummaries } from '../models/walkSummary.model.ts';
+import { assertIsConnection } from './connection.service.ts';
 import { enqueueNotifications } from './notification.service.ts';
-import { assertIsMember, assertWalkIsActive, getVisibleWalk, lockVisibleWalk } from './walkAccess.service.ts';
+import { assertIsMember, assertWalkIsActive, getMemberWalk, lockVisibleWalk } from './walkAccess.service.ts';
 
 const MAX_INVITABLE_WALK_COUNT = 50;
 
@@ -64,8 +65,7 @@ export async function getWalkInvitations(
   walkId: string,
   userId: string,
 ): Promise<WalkInvitations> {
-  const walk = await getVisibleWalk(context.databasePool, walkId, userId);
-  assertIsMember(walk);
+  const walk = await getMemberWalk(context.databasePool, walkId, userId);
   return {
     invitedUserIds: await selectInviteeIds(context.databasePool, walkId, userId),
     sourceWalkUsers: await getSourceWalkUsers(context.databasePool, walk, userId),
@@ -83,7 +83,7 @@ export async function listInvitableWalks(
     now: context.clock.getCurrentTime(),
     limit: MAX_INVITABLE_WALK_COUNT,
   });
-  const walks = await getPublishedWalkSummaries(context, inviterId, [...states.keys()]);
+  const walks = await selectPublishedWalkSummaries(context.databasePool, inviterId, [...states.keys()]);
   const items = walks.map((walk) => ({ walk, invitationState: states.get(walk.id) ?? 'available' }));
   return { items, nextCursor: null };
 }

@@ -15,7 +15,7 @@ import {
 import type { ServiceContext } from '../context.ts';
 import { ApiError, createValidationError } from '../errors.ts';
 import type { LiveWalk } from '../models/liveWalk.model.ts';
-import { assertIsMember, assertWalkIsActive, getVisibleWalk } from './walkAccess.service.ts';
+import { assertIsMember, assertWalkIsActive, getMemberWalk, getVisibleWalk } from './walkAccess.service.ts';
 
 const MAX_CLOCK_SKEW_MS = 30 * SECOND_MS;
 
@@ -71,8 +71,7 @@ async function getWalkForSharing(context: ServiceContext, walkId: string, userId
   const now = context.clock.getCurrentTime();
   if (cachedWalk?.memberIds.has(userId) && isSharingWindowOpen(cachedWalk, now)) return cachedWalk;
 
-  const walk = await getVisibleWalk(context.databasePool, walkId, userId);
-  assertIsMember(walk);
+  const walk = await getMemberWalk(context.databasePool, walkId, userId);
   assertWalkIsActive(walk, now);
   if (!isSharingWindowOpen(walk, now)) {
     throw new ApiError(409, 'SHARING_NOT_OPEN', 'Sharing opens 30 minutes before the walk starts.');

@@ -23,9 +23,16 @@ import {
 import { updateMessageNotificationsAsRead } from '../models/notification.model.ts';
 import type { WalkRecord } from '../models/walk.model.ts';
 import { enqueueNotifications } from './notification.service.ts';
-import { assertIsMember, assertWalkNotCancelled, getVisibleWalk, lockVisibleWalk } from './walkAccess.service.ts';
+import {
+  assertCanDelete,
+  assertIsMember,
+  assertWalkNotCancelled,
+  getMemberWalk,
+  getVisibleWalk,
+  lockVisibleWalk,
+} from './walkAccess.service.ts';
 
-const CATCH_UP_PAGE_SIZE = 200;
+const MISSED_MESSAGE_PAGE_SIZE = 200;
 
 interface Audience {
   hostId: string;
@@ -57,15 +64,17 @@ export async function listMessages(
   userId: string,
   query: MessageQuery,
 ): Promise<MessagePage> {
-  const walk = await getVisibleWalk(context.databasePool, walkId, userId);
-  assertIsMember(walk);
+  const walk = await getMemberWalk(context.databasePool, walkId, userId);
 
-  const pageSize = query.afterSequenceNumber === undefined ? MESSAGE_PAGE_SIZE : CATCH_UP_PAGE_SIZE;
-  const messages = await selectMessages(context.databasePool, walk, userId, { ...query, limit: pageSize + 1 });
+  const pageSize = query.afterSequenceNumber === undefined ? MESSAGE_PAGE_SIZE : MISSED_MESSAGE_PAGE_SIZE;
+  const [messages, readSequenceNumber] = await Promise.all([
+    selectMessages(context.databasePool, walk, userId, { ...query, limit: pageSize + 1 }),
+    selectReadPosition(context.databasePool, walkId, userId),
+  ]);
   const items = messages.slice(0, pageSize);
   // The cursor is not opaque, so that a client can continue from any message that it has.
   const nextCursor = messages.length > pageSize ? String(items[pageSize - 1].sequenceNumber) : null;
-  return { items, nextCursor, readSequenceNumber: await selectReadPosition(context.databasePool, walkId, userId) };
+  return { items, nextCursor, readSequenceNumber };
 }
 
 export async function markMessagesRead(
@@ -85,11 +94,8 @@ export async function markMessagesRead(
 export async function removeMessage(context: ServiceContext, messageId: string, userId: string): Promise<void> {
   const message = await findMessage(context.databasePool, messageId);
   if (!message) throw new ApiError(404, 'MESSAGE_NOT_FOUND', 'This message isn’t available.');
-  const walk = await getVisibleWalk(context.databasePool, message.walkId, userId);
-  assertIsMember(walk);
-  if (userId !== message.userId && userId !== walk.hostId) {
-    throw new ApiError(403, 'NOT_THE_AUTHOR', 'Only its author or the host can remove a message.');
-  }
+  const walk = await getMemberWalk(context.databasePool, message.walkId, userId);
+  assertCanDelete(message, walk, userId);
 
   await clearMessageBody(context.databasePool, messageId);
   context.realtimePublisher.toWalk(walk.id).emit('chat:removed', { walkId: walk.id, messageId });

@@ -1,14 +1,13 @@
 // The operator's actions. Each runs in the caller's transaction, and its errors are written for the operator.
 import { idSchema, isWalkActive, type ReportTargetType } from '@sidelight/contracts';
 import type { PoolClient } from 'pg';
-import { lockUnfinishedWalks } from '../models/block.model.ts';
 import { deleteCommentRow, findComment } from '../models/comment.model.ts';
 import { clearMessageBody, findMessage } from '../models/message.model.ts';
 import { clearProfileContent, clearWalkContent, updateSuspension } from '../models/moderation.model.ts';
 import { deletePhotoRow, findPhotoRecord } from '../models/photo.model.ts';
 import { findReportTarget, resolveReports } from '../models/report.model.ts';
 import { deleteUserSessions } from '../models/session.model.ts';
-import { findWalk, lockWalkRow } from '../models/walk.model.ts';
+import { findWalk, lockUnfinishedWalks, lockWalkRow } from '../models/walk.model.ts';
 import { enqueueFileDeletion } from './media.service.ts';
 import { enqueueModerationEvent } from './moderationEvent.service.ts';
 import { cancelLockedWalk } from './walk.service.ts';

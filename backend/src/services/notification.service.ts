@@ -1,17 +1,9 @@
-import {
-  DAY_MS,
-  HOUR_MS,
-  idSchema,
-  MINUTE_MS,
-  type NotificationKind,
-  type NotificationPage,
-} from '@sidelight/contracts';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type NotificationKind, type NotificationPage } from '@sidelight/contracts';
 import type { PoolClient } from 'pg';
-import { z } from 'zod';
 import type { ServiceContext } from '../context.ts';
-import { createPage, decodeCursor } from '../database/pagination.ts';
+import { createPage, getCreationSortKey, getPageRange, timeSortKeySchema } from '../database/pagination.ts';
 import { runInTransaction } from '../database/pool.ts';
-import { insertJob } from '../models/job.model.ts';
+import { insertJob, insertJobs } from '../models/job.model.ts';
 import {
   insertNotifications,
   insertReminders,
@@ -29,8 +21,6 @@ const MIN_INTERVALS_MS: Partial<Record<NotificationKind, number>> = {
   host_message: 10 * MINUTE_MS,
   photos_added: DAY_MS,
 };
-
-const sortKeySchema = z.tuple([z.iso.datetime().transform((text) => new Date(text)), idSchema]);
 
 /**
  * Writes one notification per recipient and the jobs that deliver them, in the transaction that causes them.
@@ -59,12 +49,11 @@ export async function listNotifications(
   userId: string,
   cursor: string | undefined,
 ): Promise<NotificationPage> {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
   const [notifications, unreadCount] = await Promise.all([
-    selectUserNotifications(databasePool, userId, sortKey, PAGE_SIZE + 1),
+    selectUserNotifications(databasePool, userId, getPageRange(cursor, timeSortKeySchema, PAGE_SIZE)),
     countUnreadNotifications(databasePool, userId),
   ]);
-  return { ...createPage(notifications, PAGE_SIZE, ({ createdAt, id }) => [createdAt, id]), unreadCount };
+  return { ...createPage(notifications, PAGE_SIZE, getCreationSortKey), unreadCount };
 }
 
 /** Without `notificationId`, marks every notification of the user. */
@@ -93,5 +82,6 @@ async function excludeRecentRecipients(
 async function enqueueDelivery(client: PoolClient, notificationIds: string[]): Promise<void> {
   if (notificationIds.length === 0) return;
   await insertJob(client, 'publish_notifications', { notificationIds });
-  for (const notificationId of notificationIds) await insertJob(client, 'deliver_notification', { notificationId });
+  const payloads = notificationIds.map((notificationId) => ({ notificationId }));
+  await insertJobs(client, 'deliver_notification', payloads);
 }

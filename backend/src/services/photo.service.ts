@@ -6,33 +6,35 @@ import {
   type PhotoListQuery,
 } from '@sidelight/contracts';
 import type { ServiceContext } from '../context.ts';
-import { createPage } from '../database/pagination.ts';
+import { createPage, getCreationSortKey, getPageRange, timeSortKeySchema } from '../database/pagination.ts';
 import { runInTransaction } from '../database/pool.ts';
 import type { ImageSize } from '../media/mediaUrl.ts';
 import { deletePhotoRow, findPhoto, selectPhotographers, selectPhotos } from '../models/photo.model.ts';
 import {
-  assertCanDelete,
   createPhotoNotFoundError,
   getAlbumAccess,
   getPhotoAccess,
   lockPhotoAccess,
   publishAlbumChange,
 } from './albumAccess.service.ts';
-import { decodeCreationCursor, getCreationSortKey } from './albumPagination.ts';
 import { enqueueFileDeletion } from './media.service.ts';
+import { assertCanDelete } from './walkAccess.service.ts';
 
 const PAGE_SIZE = 60;
 const PREVIEW_PHOTO_COUNT = 3;
 
 export async function getAlbumSummary(context: ServiceContext, walkId: string, userId: string): Promise<AlbumSummary> {
   const { viewer } = await getAlbumAccess(context.databasePool, walkId, userId);
-  const photographers = await selectPhotographers(context.databasePool, viewer, walkId);
+  const [photographers, previewPhotos] = await Promise.all([
+    selectPhotographers(context.databasePool, viewer, walkId),
+    selectPhotos(context.databasePool, viewer, { walkId }, { after: null, limit: PREVIEW_PHOTO_COUNT }),
+  ]);
   const ownPhotoCount = photographers.find(({ user }) => user.id === userId)?.photoCount ?? 0;
   return {
     photoCount: photographers.reduce((sum, { photoCount }) => sum + photoCount, 0),
     remainingPhotoCount: MAX_PHOTOS_PER_USER - ownPhotoCount,
     photographers: photographers.filter(({ user }) => !viewer.hiddenUserIds.includes(user.id)),
-    previewPhotos: await selectPhotos(context.databasePool, viewer, { walkId, limit: PREVIEW_PHOTO_COUNT }),
+    previewPhotos,
   };
 }
 
@@ -43,8 +45,9 @@ export async function listPhotos(
   { photographerId, cursor }: PhotoListQuery,
 ): Promise<Page<Photo>> {
   const { viewer } = await getAlbumAccess(context.databasePool, walkId, userId);
-  const filter = { walkId, photographerId, before: decodeCreationCursor(cursor), limit: PAGE_SIZE + 1 };
-  return createPage(await selectPhotos(context.databasePool, viewer, filter), PAGE_SIZE, getCreationSortKey);
+  const range = getPageRange(cursor, timeSortKeySchema, PAGE_SIZE);
+  const photos = await selectPhotos(context.databasePool, viewer, { walkId, photographerId }, range);
+  return createPage(photos, PAGE_SIZE, getCreationSortKey);
 }
 
 export async function getPhoto(context: ServiceContext, photoId: string, userId: string): Promise<Photo> {

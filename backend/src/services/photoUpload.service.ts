@@ -10,7 +10,7 @@ import { publishAlbumChange } from './albumAccess.service.ts';
 import { lockUploader, storeImage, type StoredImage } from './media.service.ts';
 import { enqueueNotifications } from './notification.service.ts';
 import { getPhoto } from './photo.service.ts';
-import { assertIsMember, assertWalkNotCancelled, getVisibleWalk } from './walkAccess.service.ts';
+import { assertWalkNotCancelled, getMemberWalk } from './walkAccess.service.ts';
 
 interface PhotoUpload {
   walkId: string;
@@ -71,8 +71,7 @@ async function checkUpload(
 }
 
 async function getWritableWalk(database: Database, walkId: string, userId: string): Promise<WalkRecord> {
-  const walk = await getVisibleWalk(database, walkId, userId);
-  assertIsMember(walk);
+  const walk = await getMemberWalk(database, walkId, userId);
   assertWalkNotCancelled(walk);
   return walk;
 }

@@ -5,9 +5,9 @@ import { renderReportEmail } from '../emails/report.email.ts';
 import { ApiError } from '../errors.ts';
 import { insertJob } from '../models/job.model.ts';
 import {
-  countReportsSince,
   findReportTarget,
   insertReport,
+  lockRecentReportCount,
   selectReport,
   type ReportTarget,
 } from '../models/report.model.ts';
@@ -21,7 +21,8 @@ export async function createReport(context: ServiceContext, reporterId: string, 
     const target = await getVisibleTarget(client, reporterId, input);
     const now = context.clock.getCurrentTime();
     if (target.authorId === reporterId) throw new ApiError(400, 'CANNOT_REPORT_SELF', 'You can’t report yourself.');
-    if ((await countReportsSince(client, reporterId, new Date(now.getTime() - DAY_MS))) >= MAX_DAILY_REPORT_COUNT) {
+    const recentReportCount = await lockRecentReportCount(client, reporterId, new Date(now.getTime() - DAY_MS));
+    if (recentReportCount >= MAX_DAILY_REPORT_COUNT) {
       const message = `That’s a lot of reports for one day. Write to ${context.settings.moderationEmail}.`;
       throw new ApiError(429, 'DAILY_REPORT_LIMIT', message);
     }

@@ -20,7 +20,7 @@ import {
   assertWalkIsActive,
   assertWalkNotCancelled,
   getVisibleWalk,
-  lockVisibleWalk,
+  lockHostedWalk,
 } from './walkAccess.service.ts';
 import { getWalk } from './walkQuery.service.ts';
 import { applyWalkUpdate, assertWalkIsValid, computeWalkRoute } from './walkUpdate.service.ts';
@@ -117,10 +117,4 @@ export async function deleteDraft(context: ServiceContext, walkId: string, userI
 export async function deleteLockedDraft(client: PoolClient, draft: WalkRecord): Promise<void> {
   await deleteWalkRow(client, draft.id);
   await enqueueFileDeletion(client, [draft.coverFileId]);
-}
-
-export async function lockHostedWalk(client: PoolClient, walkId: string, userId: string): Promise<WalkRecord> {
-  const walk = await lockVisibleWalk(client, walkId, userId);
-  assertIsHost(walk, userId);
-  return walk;
 }

@@ -1,25 +1,22 @@
-import { getWalkPhase } from '@sidelight/contracts';
+import { canDeleteContent, getWalkPhase } from '@sidelight/contracts';
 import type { PoolClient } from 'pg';
 import type { Database } from '../database/pool.ts';
 import { ApiError } from '../errors.ts';
-import { selectWalkRelation } from '../models/membership.model.ts';
-import { findWalk, lockWalkRow, type WalkRecord } from '../models/walk.model.ts';
+import { findVisibleWalk, type VisibleWalk } from '../models/membership.model.ts';
+import { lockWalkRow, type WalkRecord } from '../models/walk.model.ts';
 
-export interface VisibleWalk extends WalkRecord {
-  isMember: boolean;
+/** A walk that is hidden from the user is reported as missing. */
+export async function getVisibleWalk(database: Database, walkId: string, userId: string): Promise<VisibleWalk> {
+  const walk = await findVisibleWalk(database, walkId, userId);
+  if (!walk) throw createWalkNotFoundError();
+  return walk;
 }
 
-/**
- * A draft is visible to its host only. A block between the user and the host hides the walk, unless the user is still
- * a member, which is the case only for a walk that was over before the block. A hidden walk is reported as missing.
- */
-export async function getVisibleWalk(database: Database, walkId: string, userId: string): Promise<VisibleWalk> {
-  const walk = await findWalk(database, walkId);
-  if (!walk || (walk.status === 'draft' && walk.hostId !== userId)) throw createWalkNotFoundError();
-
-  const { isMember, hasBlockWithHost } = await selectWalkRelation(database, walk, userId);
-  if (hasBlockWithHost && !isMember) throw createWalkNotFoundError();
-  return { ...walk, isMember };
+/** Rejects unless the user is a member of the walk. */
+export async function getMemberWalk(database: Database, walkId: string, userId: string): Promise<WalkRecord> {
+  const walk = await getVisibleWalk(database, walkId, userId);
+  assertIsMember(walk);
+  return walk;
 }
 
 /** Locks the walk row until the transaction ends, which serializes changes of the walk and its participations. */
@@ -28,12 +25,25 @@ export async function lockVisibleWalk(client: PoolClient, walkId: string, userId
   return getVisibleWalk(client, walkId, userId);
 }
 
+export async function lockHostedWalk(client: PoolClient, walkId: string, userId: string): Promise<WalkRecord> {
+  const walk = await lockVisibleWalk(client, walkId, userId);
+  assertIsHost(walk, userId);
+  return walk;
+}
+
 export function assertIsMember(walk: VisibleWalk): void {
   if (!walk.isMember) throw new ApiError(403, 'NOT_A_MEMBER', 'Only people with a spot on this walk can open this.');
 }
 
 export function assertIsHost(walk: WalkRecord, userId: string): void {
   if (walk.hostId !== userId) throw new ApiError(403, 'NOT_THE_HOST', 'Only the host can do this.');
+}
+
+/** `content` is a message, photo or comment of the walk. */
+export function assertCanDelete(content: { userId: string }, walk: WalkRecord, userId: string): void {
+  if (!canDeleteContent(content, walk, userId)) {
+    throw new ApiError(403, 'NOT_THE_AUTHOR', 'Only its author or the host can remove this.');
+  }
 }
 
 export function assertWalkNotCancelled(walk: WalkRecord): void {
@@ -48,6 +58,6 @@ export function assertWalkIsActive(walk: WalkRecord, now: Date): void {
   if (phase === 'ended') throw new ApiError(409, 'WALK_ENDED', 'This walk has ended.');
 }
 
-function createWalkNotFoundError(): ApiError {
+export function createWalkNotFoundError(): ApiError {
   return new ApiError(404, 'WALK_NOT_FOUND', 'This walk isn’t available.');
 }

@@ -9,17 +9,10 @@ import {
   type PublishedWalkSummary,
 } from '@sidelight/contracts';
 import type { ServiceContext } from '../context.ts';
-import { createPage, decodeCursor } from '../database/pagination.ts';
+import { createPage, getPageRange, timeSortKeySchema, type TimeSortKey } from '../database/pagination.ts';
 import type { Database } from '../database/pool.ts';
-import {
-  countNearbyWalks,
-  countOwnWalks,
-  selectNearbyWalkKeys,
-  selectOwnWalkKeys,
-  walkSortKeySchema,
-  type WalkSortKey,
-} from '../models/walkList.model.ts';
-import { selectWalkSummaries } from '../models/walkSummary.model.ts';
+import { countNearbyWalks, countOwnWalks, selectNearbyWalkKeys, selectOwnWalkKeys } from '../models/walkList.model.ts';
+import { selectPublishedWalkSummaries } from '../models/walkSummary.model.ts';
 
 const PAGE_SIZE = 20;
 
@@ -30,9 +23,9 @@ export async function listNearbyWalks(
 ): Promise<NearbyWalkPage> {
   const center = { lat, lng };
   const search = { viewerId, center, radiusM: radiusKm * 1000, now: clock.getCurrentTime() };
-  const after = decodeCursor(cursor, walkSortKeySchema);
+  const range = getPageRange(cursor, timeSortKeySchema, PAGE_SIZE);
   const [sortKeys, total] = await Promise.all([
-    selectNearbyWalkKeys(databasePool, search, { after, limit: PAGE_SIZE + 1 }),
+    selectNearbyWalkKeys(databasePool, search, range),
     countNearbyWalks(databasePool, search, MAX_NEARBY_WALK_TOTAL),
   ]);
 
@@ -50,9 +43,9 @@ export async function listOwnWalks(
   { section, cursor }: MyWalkQuery,
 ): Promise<MyWalkPage> {
   const now = clock.getCurrentTime();
-  const after = decodeCursor(cursor, walkSortKeySchema);
+  const range = getPageRange(cursor, timeSortKeySchema, PAGE_SIZE);
   const [sortKeys, counts] = await Promise.all([
-    selectOwnWalkKeys(databasePool, { userId, section, now }, { after, limit: PAGE_SIZE + 1 }),
+    selectOwnWalkKeys(databasePool, { userId, section, now }, range),
     countOwnWalks(databasePool, userId, now),
   ]);
   return { ...(await loadWalkPage(databasePool, userId, sortKeys)), counts };
@@ -61,10 +54,9 @@ export async function listOwnWalks(
 async function loadWalkPage(
   database: Database,
   viewerId: string,
-  sortKeys: WalkSortKey[],
+  sortKeys: TimeSortKey[],
 ): Promise<Page<PublishedWalkSummary>> {
   const { items, nextCursor } = createPage(sortKeys, PAGE_SIZE, (sortKey) => sortKey);
   const walkIds = items.map(({ id }) => id);
-  const walks = await selectWalkSummaries(database, viewerId, walkIds);
-  return { items: walks.filter((walk) => walk.status !== 'draft'), nextCursor };
+  return { items: await selectPublishedWalkSummaries(database, viewerId, walkIds), nextCursor };
 }

@@ -1,13 +1,13 @@
 import type { Page, Walk, WalkSummary } from '@sidelight/contracts';
 import type { ServiceContext } from '../context.ts';
-import { createPage, decodeCursor } from '../database/pagination.ts';
+import { createPage, getPageRange } from '../database/pagination.ts';
 import { selectSharedWalkCounts } from '../models/connection.model.ts';
 import { hostedWalkSortKeySchema, selectHostedWalkSortKeys } from '../models/hostedWalk.model.ts';
 import { selectWalkRoute } from '../models/walk.model.ts';
 import { selectWalkMembers, selectWalkSummaries } from '../models/walkSummary.model.ts';
 import { getWalkLight } from '../walks/light.ts';
 import { getShareUrl } from '../walks/shareUrl.ts';
-import { getVisibleWalk } from './walkAccess.service.ts';
+import { createWalkNotFoundError, getVisibleWalk } from './walkAccess.service.ts';
 
 const PAGE_SIZE = 20;
 
@@ -21,6 +21,9 @@ export async function getWalk(context: ServiceContext, walkId: string, userId: s
     walk.isMember ? selectWalkMembers(databasePool, walk) : [],
     selectSharedWalkCounts(databasePool, userId, [walk.hostId], context.clock.getCurrentTime()),
   ]);
+  // A draft can be deleted between the queries.
+  if (!summary) throw createWalkNotFoundError();
+
   // The cast holds because `walks_published_check` allows a null route in drafts only.
   return {
     ...summary,
@@ -42,11 +45,8 @@ export async function listHostedWalks(
   userId: string,
   cursor: string | undefined,
 ): Promise<Page<WalkSummary>> {
-  const sortKeys = await selectHostedWalkSortKeys(context.databasePool, userId, {
-    now: context.clock.getCurrentTime(),
-    after: decodeCursor(cursor, hostedWalkSortKeySchema),
-    limit: PAGE_SIZE + 1,
-  });
+  const range = getPageRange(cursor, hostedWalkSortKeySchema, PAGE_SIZE);
+  const sortKeys = await selectHostedWalkSortKeys(context.databasePool, userId, context.clock.getCurrentTime(), range);
   const page = createPage(sortKeys, PAGE_SIZE, (sortKey) => sortKey);
   const walkIds = page.items.map(({ id }) => id);
   return { ...page, items: await selectWalkSummaries(context.databasePool, userId, walkIds) };

@@ -13,6 +13,7 @@ import type { PoolClient } from 'pg';
 import type { ServiceContext } from '../context.ts';
 import { ApiError, createValidationError } from '../errors.ts';
 import { selectParticipantIds } from '../models/membership.model.ts';
+import { countConfirmedParticipations } from '../models/participation.model.ts';
 import { selectWalkRoute, updateWalkFields, type WalkFields, type WalkRecord } from '../models/walk.model.ts';
 import { findCanonicalTimeZone, getLocalTime, getTimeZone, toInstant } from '../walks/timeZone.ts';
 import { enqueueNotifications } from './notification.service.ts';
@@ -49,7 +50,7 @@ export async function applyWalkUpdate(
   const changedFields = UPDATABLE_FIELDS.filter((field) => !isDeepStrictEqual(fields[field], storedFields[field]));
   if (changedFields.length === 0 && fields.timeZone === storedFields.timeZone) return false;
 
-  const confirmedCount = (await selectParticipantIds(client, walk.id, ['confirmed'])).length;
+  const confirmedCount = await countConfirmedParticipations(client, walk.id);
   for (const field of changedFields) {
     assertUnrestricted(field, getEditRestriction({ ...walk, confirmedCount }, field, now));
   }

@@ -122,7 +122,7 @@ function getLightPeriods(walk: ScheduledWalk, solarDays: SunTimes[]): LightPerio
   const rangeEnd = new Date(walk.endAt.getTime() + TIMELINE_MARGIN_MS);
   const transitions = listOccurrences(solarDays, LIGHT_BY_SUN_TIME);
   const initialKind =
-    transitions.findLast(({ at }) => at <= rangeStart)?.kind ?? getLightKindAt(rangeStart, walk.meetingPoint);
+    transitions.findLast(({ at }) => at <= rangeStart)?.kind ?? getLightKindFromAltitude(rangeStart, walk.meetingPoint);
 
   const periodStarts = [
     { kind: initialKind, at: rangeStart },
@@ -135,7 +135,7 @@ function getLightPeriods(walk: ScheduledWalk, solarDays: SunTimes[]): LightPerio
   }));
 }
 
-function getLightKindAt(instant: Date, { lat, lng }: Point): LightKind {
+function getLightKindFromAltitude(instant: Date, { lat, lng }: Point): LightKind {
   const { altitude } = getPosition(instant, lat, lng);
   if (altitude >= DAYLIGHT_ALTITUDE) return 'daylight';
   if (altitude >= GOLDEN_HOUR_ALTITUDE) return 'golden_hour';

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@sidelight/contracts';
 import { describe, expect, it } from 'vitest';
 import { addPhoto } from '../../src/services/photoUpload.service.ts';
+import { markAccountDeleted } from '../support/connectionFactories.ts';
 import {
   createEndedWalk,
   createLiveWalk,
@@ -59,7 +60,7 @@ describe('permission', () => {
 
   it('rejects an upload whose account was deleted after authentication', async () => {
     const { host, walk } = await createEndedWalk(server);
-    await server.databasePool.query('UPDATE users SET email = NULL, deleted_at = now() WHERE id = $1', [host.id]);
+    await markAccountDeleted(server, host);
 
     const upload = { walkId: walk.id, userId: host.id, sourcePath: getImageFixturePath('quadrants.jpg') };
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { encodeCursor } from '../support/cursors.ts';
 import { createTestUser } from '../support/factories.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 import { API_CALLS } from './apiCalls.ts';
@@ -19,15 +20,14 @@ const MALFORMED_VALUES = [
   ...['0000-01-01T00:00:00Z', '9999-12-31T23:59:59Z', '+275760-09-13T00:00:00Z', '2027-02-30T25:00'],
 ];
 
-const encodeCursor = (sortKey) => Buffer.from(JSON.stringify(sortKey)).toString('base64url');
-
 const malformedValue = fc.constantFrom(...MALFORMED_VALUES);
 const randomValue = fc.oneof(
   fc.jsonValue(),
   fc.string({ unit: 'binary' }),
   fc.double(),
   fc.date({ noInvalidDate: true }).map((date) => date.toISOString()),
-  fc.array(malformedValue, { minLength: 1, maxLength: 3 }).map((values) => encodeCursor([...values, UNKNOWN_ID])),
+  malformedValue.map(encodeCursor),
+  malformedValue.map((time) => encodeCursor({ time, id: UNKNOWN_ID })),
 );
 
 /** The key path of every value nested in `value`. Of an array, only the first element is followed. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createMessage, createNumberedMessages, fetchMessageBodies } from '../support/chatFactories.ts';
+import { markAccountDeleted } from '../support/connectionFactories.ts';
 import { createParticipation } from '../support/factories.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 import { connectTestSocket } from '../support/testSocket.ts';
@@ -60,7 +61,7 @@ describe('GET /walks/:walkId/messages', () => {
   it('shows the author of a deleted account as "Deleted user"', async () => {
     const { host, member, walk } = await createChat(server);
     await createMessage(server, walk, member, 'First walk for me!');
-    await server.databasePool.query('UPDATE users SET email = NULL, deleted_at = now() WHERE id = $1', [member.id]);
+    await markAccountDeleted(server, member);
 
     const response = await host.get(`/walks/${walk.id}/messages`);
 

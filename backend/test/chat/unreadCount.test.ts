@@ -28,6 +28,14 @@ it('counts the messages after the read position', async () => {
   expect(await fetchUnreadCount(member, walk)).toBe(2);
 });
 
+it('stops counting at 100', async () => {
+  const { host, member, walk } = await createChat(server);
+
+  await createNumberedMessages(server, walk, host, 101);
+
+  expect(await fetchUnreadCount(member, walk)).toBe(100);
+});
+
 it('never moves the read position backwards', async () => {
   const { member, walk } = await createChatWithThreeUnread();
   await putReadPosition(member, walk, 3);

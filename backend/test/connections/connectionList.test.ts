@@ -10,6 +10,7 @@ import {
   insertMembers,
   markAccountDeleted,
 } from '../support/connectionFactories.ts';
+import { encodeCursor } from '../support/cursors.ts';
 import {
   createEndedWalk,
   createLiveWalk,
@@ -111,7 +112,6 @@ describe('pagination', () => {
     return { viewer: host, memberIds: await insertMembers(server, walk, memberNames) };
   }
 
-  const encodeCursor = (position) => Buffer.from(JSON.stringify(position)).toString('base64url');
   const FIRST_SORT_KEY = { isIndirectMatch: false, sortValue: -1000, sortName: '', userId: randomUUID() };
 
   it.each([{ sort: 'walks' }, { sort: 'recent' }, { sort: 'name' }, { query: 'harbour' }])(
@@ -151,15 +151,15 @@ describe('pagination', () => {
 
   it('ignores a future time in a cursor', async () => {
     const { host, walk } = await createPublishedWalk(server, { members: [await createTestUser(server)] });
-    const cursor = encodeCursor({ asOf: walk.endAt.getTime(), sortKey: FIRST_SORT_KEY });
+    const cursor = encodeCursor({ asOf: walk.endAt, sortKey: FIRST_SORT_KEY });
 
     expect(await fetchConnectionNames(host, { cursor })).toEqual([]);
   });
 
   it.each([
     ['cursor', 'not-a-cursor'],
-    ['cursor', encodeCursor({ asOf: -1e15, sortKey: FIRST_SORT_KEY })],
-    ['cursor', encodeCursor({ asOf: 0, sortKey: { ...FIRST_SORT_KEY, sortName: '\0' } })],
+    ['cursor', encodeCursor({ asOf: '0000-01-01T00:00:00.000Z', sortKey: FIRST_SORT_KEY })],
+    ['cursor', encodeCursor({ asOf: new Date(0), sortKey: { ...FIRST_SORT_KEY, sortName: '\0' } })],
     ['sort', 'height'],
     ['query', 'a\0b'],
     ['query', 'a'.repeat(101)],

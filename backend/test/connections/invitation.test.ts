@@ -185,7 +185,7 @@ describe('after "Host again"', () => {
 
 describe('daily limit', () => {
   /** A host with 50 connections and 8 upcoming walks. */
-  async function createBusyHost() {
+  async function createHostWithManyWalks() {
     const { host, walk: endedWalk } = await createEndedWalk(server, { capacity: 100 });
     const userIds = await insertMembers(server, endedWalk, Array(50).fill('Sam Lee'));
     const startAt = getRelativeTime(server, 7 * DAY_MS);
@@ -196,7 +196,7 @@ describe('daily limit', () => {
   }
 
   it('stops at 200 invitations under parallel requests for different walks', async () => {
-    const { host, userIds, walks } = await createBusyHost();
+    const { host, userIds, walks } = await createHostWithManyWalks();
 
     const responses = await Promise.all(walks.map((walk) => sendInvitations(host, walk, userIds)));
 
@@ -204,7 +204,7 @@ describe('daily limit', () => {
   });
 
   it('says how many invitations remain', async () => {
-    const { host, userIds, walks } = await createBusyHost();
+    const { host, userIds, walks } = await createHostWithManyWalks();
     for (const walk of walks.slice(0, 4)) await sendInvitations(host, walk, userIds.slice(1));
 
     const response = await sendInvitations(host, walks[4], userIds);
@@ -213,7 +213,7 @@ describe('daily limit', () => {
   });
 
   it('accepts invitations again after 24 hours', async () => {
-    const { host, userIds, walks } = await createBusyHost();
+    const { host, userIds, walks } = await createHostWithManyWalks();
     for (const walk of walks.slice(0, 4)) await sendInvitations(host, walk, userIds);
 
     server.clock.advanceTime(DAY_MS);

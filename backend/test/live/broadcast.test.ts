@@ -64,7 +64,7 @@ describe('loc:update', () => {
 });
 
 describe('removing a fix', () => {
-  it.each([
+  describe.each([
     ['turning sharing off', ({ walk, sharer }) => sharer.delete(`/walks/${walk.id}/fixes`)],
     ['a withdrawal', ({ walk, sharer }) => sharer.delete(`/walks/${walk.id}/participations/me`)],
     [
@@ -77,13 +77,23 @@ describe('removing a fix', () => {
     ['a block by the viewer', ({ viewer, sharer }) => viewer.put(`/me/blocks/${sharer.id}`)],
     ['a block by the sharer', ({ viewer, sharer }) => sharer.put(`/me/blocks/${viewer.id}`)],
     ['the end of the walk', () => server.clock.advanceTime(2 * HOUR_MS)],
-  ])('removes the avatar after %s', async (_description, applyChange) => {
-    const group = await createSharingGroup();
+  ])('after %s', (_description, applyChange) => {
+    it('does not list the fix', async () => {
+      const group = await createGroup();
+      await postFix(server, group.walk, group.sharer).expect(200);
 
-    await applyChange(group);
+      await applyChange(group);
 
-    expect(await fetchFixes(group.walk, group.viewer)).toEqual([]);
-    await expect.poll(() => getRemovedIds(group.viewerSocket)).toEqual([group.sharer.id]);
+      expect(await fetchFixes(group.walk, group.viewer)).toEqual([]);
+    });
+
+    it('announces the removal', async () => {
+      const group = await createSharingGroup();
+
+      await applyChange(group);
+
+      await expect.poll(() => getRemovedIds(group.viewerSocket)).toEqual([group.sharer.id]);
+    });
   });
 
   it('removes the avatar of a suspended user', async () => {

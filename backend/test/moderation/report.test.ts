@@ -108,6 +108,14 @@ it('refuses the 51st report of a day', async () => {
   expect((await postReport(member, 'user', author.id)).body.code).toBe('DAILY_REPORT_LIMIT');
 });
 
+it('accepts only 50 of 60 parallel reports', async () => {
+  const { member, author } = await createReportableContent(server);
+
+  const responses = await Promise.all(Array.from({ length: 60 }, () => postReport(member, 'user', author.id)));
+
+  expect(responses.filter(({ status }) => status === 201)).toHaveLength(50);
+});
+
 it.each([
   ['targetType', 'planet'],
   ['targetId', '7'],

@@ -42,6 +42,15 @@ it('hides earlier notifications after a block with their actor', async () => {
   expect(await fetchNotificationPage(member)).toMatchObject({ items: [], unreadCount: 0 });
 });
 
+it('keeps a notification without an actor after a block', async () => {
+  const { member, walk } = await createWalkWithMember(server);
+  await createNotification(server, member, { kind: 'walk_reminder', walkId: walk.id });
+
+  await createBlock(server, member, await createTestUser(server));
+
+  expect((await fetchNotificationPage(member)).items).toMatchObject([{ kind: 'walk_reminder' }]);
+});
+
 it('pages through notifications with equal creation times', async () => {
   const { member, walk } = await createWalkWithMember(server);
   const notification = { kind: 'invited', walkId: walk.id, createdAt: server.clock.getCurrentTime() };

@@ -1,7 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createPushSender } from '../../src/adapters/pushSender.ts';
 import { selectPushTokens } from '../../src/models/pushDevice.model.ts';
-import { insertSession } from '../../src/models/session.model.ts';
+import { findSessionByToken, insertSession } from '../../src/models/session.model.ts';
+import { registerPushDevice } from '../../src/services/notificationDelivery.service.ts';
 import { createApiClient } from '../support/apiClient.ts';
 import { createTestUser } from '../support/factories.ts';
 import { setUpTestServer } from '../support/testServer.ts';
@@ -60,6 +61,16 @@ describe('device registration', () => {
     await createUserWithDevice();
 
     expect(await getStoredTokens(previousUser)).toEqual([]);
+  });
+
+  it('stores no token for a session that was revoked after authentication', async () => {
+    const user = await createTestUser(server);
+    const session = await findSessionByToken(server.databasePool, user.token);
+    await user.delete('/auth/session').expect(204);
+
+    await registerPushDevice(server.context, session, { token: 'late-token', platform: 'ios' });
+
+    expect(await getStoredTokens(user)).toEqual([]);
   });
 
   it.each(['/me/push-devices', '/auth/session'])('deletes the token on DELETE %s', async (path) => {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { deleteWalkRow } from '../../src/models/walk.model.ts';
+import { countBlockedQueries } from '../support/databaseLocks.ts';
 import { createPublishedWalk, createTestUser, TEST_MEETING_POINT, TEST_WAYPOINTS } from '../support/factories.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 import { connectTestSocket } from '../support/testSocket.ts';
@@ -127,6 +129,13 @@ describe('POST /walks', () => {
 
     expect(response.status).toBe(400);
     expect(Object.keys(response.body.fieldErrors)).toEqual([field]);
+  });
+
+  it('leaves no draft after a rejected creation', async () => {
+    const host = await createTestUser(server);
+
+    await host.post('/walks', { title: 'Harbour light', timeZone: 'Mars/Olympus' }).expect(400);
+
     expect((await host.get('/me/hosted-walks')).body.items).toEqual([]);
   });
 
@@ -164,6 +173,21 @@ describe('DELETE /walks/:walkId', () => {
     await host.delete(`/walks/${walk.id}`).expect(204);
 
     expect((await host.get(`/walks/${walk.id}`)).status).toBe(404);
+  });
+
+  it('makes a read that is in progress return 404', async ({ onTestFinished }) => {
+    const { host, walk } = await createDraft(server);
+    const client = await server.databasePool.connect();
+    onTestFinished(() => client.release());
+    // The access check does not read this table, so the request waits between that check and the summary query.
+    await client.query('BEGIN; LOCK invitations');
+    const responsePromise = Promise.resolve(host.get(`/walks/${walk.id}`));
+    await expect.poll(() => countBlockedQueries(server)).toBe(1);
+
+    await deleteWalkRow(client, walk.id);
+    await client.query('COMMIT');
+
+    expect((await responsePromise).status).toBe(404);
   });
 
   it.each(['published', 'cancelled'])('rejects a %s walk', async (status) => {

@@ -6,7 +6,7 @@ import { createDraft } from '../support/walkInput.ts';
 
 const server = setUpTestServer();
 
-async function hostAgain(host, walk) {
+async function createWalkCopy(host, walk) {
   return (await host.post(`/walks/${walk.id}/host-again`).expect(201)).body;
 }
 
@@ -19,7 +19,7 @@ async function createWalkWithCover() {
 it.each(['published', 'cancelled'])('copies the plan of a %s walk into a draft', async (status) => {
   const { host, walk } = await createEndedWalk(server, { status, description: 'Bring a tripod.' });
 
-  const draft = await hostAgain(host, walk);
+  const draft = await createWalkCopy(host, walk);
 
   expect(draft).toMatchObject({
     status: 'draft',
@@ -35,7 +35,7 @@ it.each(['published', 'cancelled'])('copies the plan of a %s walk into a draft',
 it('copies no member except the host', async () => {
   const { host, walk } = await createEndedWalk(server, { members: [await createTestUser(server)] });
 
-  expect((await hostAgain(host, walk)).members.map((user) => user.id)).toEqual([host.id]);
+  expect((await createWalkCopy(host, walk)).members.map((user) => user.id)).toEqual([host.id]);
 });
 
 // The source is Sunday 21 March 2027, 10:00 in Berlin. Daylight saving time runs from 28 March to 31 October.
@@ -54,12 +54,12 @@ it.each([
     startAt: new Date('2027-03-21T09:00Z'),
   });
 
-  expect((await hostAgain(host, walk)).startAt).toBe(expectedStartAt);
+  expect((await createWalkCopy(host, walk)).startAt).toBe(expectedStartAt);
 });
 
 it('creates a draft that can be published unchanged', async () => {
   const { host, walk } = await createEndedWalk(server);
-  const draft = await hostAgain(host, walk);
+  const draft = await createWalkCopy(host, walk);
 
   expect((await host.post(`/walks/${draft.id}/publish`)).body.status).toBe('published');
 });
@@ -67,12 +67,12 @@ it('creates a draft that can be published unchanged', async () => {
 it('copies a draft that has only a title', async () => {
   const { host, walk } = await createDraft(server, { startAt: null, endAt: null, meetingPoint: null, route: null });
 
-  expect(await hostAgain(host, walk)).toMatchObject({ startAt: null, route: null, sourceWalkId: null });
+  expect(await createWalkCopy(host, walk)).toMatchObject({ startAt: null, route: null, sourceWalkId: null });
 });
 
 it('keeps the draft’s cover when the source’s cover is removed', async () => {
   const { host, walk, coverUrl } = await createWalkWithCover();
-  const draft = await hostAgain(host, walk);
+  const draft = await createWalkCopy(host, walk);
 
   await host.delete(`/walks/${walk.id}/cover`).expect(204);
 
@@ -82,7 +82,7 @@ it('keeps the draft’s cover when the source’s cover is removed', async () =>
 
 it('deletes only the draft’s copy of the cover with the draft', async () => {
   const { host, walk, coverUrl } = await createWalkWithCover();
-  const draft = await hostAgain(host, walk);
+  const draft = await createWalkCopy(host, walk);
 
   await host.delete(`/walks/${draft.id}`).expect(204);
 

@@ -41,13 +41,20 @@ describe('POST /walks/:walkId/publish', () => {
     [{ meetingPoint: 'Choose a meeting point.' }, { meetingPoint: null }],
     [{ route: 'Draw a route with at least 2 points.' }, { route: { waypoints: [] } }],
     [{ route: 'Draw a route with at least 2 points.' }, { route: { waypoints: [TEST_WAYPOINTS[0]] } }],
-  ])('keeps an invalid draft unpublished with %j', async (expectedErrors, values) => {
+  ])('rejects an invalid draft with %j', async (expectedErrors, values) => {
     const { host, walk } = await createDraft(server, values);
 
     const response = await host.post(`/walks/${walk.id}/publish`);
 
     expect(response.status).toBe(400);
     expect(response.body.fieldErrors).toEqual(expectedErrors);
+  });
+
+  it('keeps a rejected draft unpublished', async () => {
+    const { host, walk } = await createDraft(server, { startAt: '2020-05-01T10:00', endAt: '2020-05-01T12:00' });
+
+    await host.post(`/walks/${walk.id}/publish`).expect(400);
+
     expect((await host.get(`/walks/${walk.id}`)).body.status).toBe('draft');
   });
 

@@ -1,4 +1,4 @@
-import { canDeleteAlbumContent, getFirstName, type Photo, type PhotoComment } from '@sidelight/contracts';
+import { canDeleteContent, getFirstName, type Photo, type PhotoComment } from '@sidelight/contracts';
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet.tsx';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet.tsx';
@@ -64,7 +64,7 @@ export function useContentMenu<Content extends Photo | PhotoComment>(
         onPress: () => setOpenSheet({ step: 'report', content }),
       });
     }
-    if (canDeleteAlbumContent(content, walk, viewer.id)) {
+    if (canDeleteContent(content, walk, viewer.id)) {
       items.push({
         icon: 'trash-outline',
         label: `${deleteVerb} ${type}`,
