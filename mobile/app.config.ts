@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const BACKGROUND_COLOR = '#0F1115';
+const PRIMARY_COLOR = '#06B6D4';
 const APP_ID = 'app.sidelight.mobile';
 const BACKGROUND_LOCATION_TEXT =
   'Sidelight keeps you on the live map for the people on your walk while your phone is locked. Sharing stops when the walk ends.';
@@ -8,6 +9,9 @@ const BACKGROUND_LOCATION_TEXT =
 const environment = process.env as Record<string, string | undefined>;
 const iosGoogleMapsApiKey = environment.GOOGLE_MAPS_IOS_API_KEY;
 const androidGoogleMapsApiKey = environment.GOOGLE_MAPS_ANDROID_API_KEY;
+const buildNumber = environment.BUILD_NUMBER || '1';
+
+if (!/^[1-9]\d*$/.test(buildNumber)) throw new Error(`BUILD_NUMBER must be a positive integer, got ${buildNumber}`);
 
 // Both platforms block cleartext traffic in a release build, which would otherwise fail only at its first request.
 if (environment.NODE_ENV === 'production' && !environment.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
@@ -25,10 +29,20 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
+  primaryColor: PRIMARY_COLOR,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Required by "Save Image" in the share sheet.
+      NSPhotoLibraryAddUsageDescription: 'Sidelight saves a milestone card to your photos when you choose Save Image.',
+    },
+  },
   android: {
     package: APP_ID,
+    versionCode: Number(buildNumber),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -59,7 +73,8 @@ const config: ExpoConfig = {
           'Sidelight uses your location to find walks near you and, when you turn on sharing, to show you on your walk’s live map.',
         locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_TEXT,
         locationAlwaysPermission: BACKGROUND_LOCATION_TEXT,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, and App Store Connect rejects such an upload without this text.
+        motionUsagePermission: 'Sidelight doesn’t read your motion or fitness activity, and never asks for it.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -79,8 +94,14 @@ const config: ExpoConfig = {
     ],
     [
       'expo-notifications',
-      { icon: './assets/notification-icon.png', color: '#06B6D4', mode: environment.APNS_ENVIRONMENT ?? 'development' },
+      {
+        icon: './assets/notification-icon.png',
+        color: PRIMARY_COLOR,
+        mode: environment.APNS_ENVIRONMENT || 'development',
+      },
     ],
+    // The app's text is English, so its layout is not mirrored on a phone with a right-to-left language.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
   ],

@@ -9,7 +9,7 @@ const MOBILE_DIRECTORY = join(import.meta.dirname, '../../mobile');
 async function introspectConfiguration(environment) {
   const { stdout } = await promisify(execFile)('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
     cwd: MOBILE_DIRECTORY,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', ...environment },
   });
   const { ios, android } = JSON.parse(stdout)._internal.modResults;
   const { manifest } = android.manifest;
@@ -28,6 +28,7 @@ let configuration;
 
 beforeAll(async () => {
   configuration = await introspectConfiguration({
+    BUILD_NUMBER: '42',
     GOOGLE_MAPS_IOS_API_KEY: 'ios-key',
     GOOGLE_MAPS_ANDROID_API_KEY: 'android-key',
   });
@@ -43,16 +44,19 @@ describe('iOS', () => {
     ['NSLocationAlwaysAndWhenInUseUsageDescription', 'while your phone is locked'],
     ['NSLocationAlwaysUsageDescription', 'Sharing stops when the walk ends'],
     ['NSPhotoLibraryUsageDescription', 'walk albums'],
+    ['NSPhotoLibraryAddUsageDescription', 'milestone card'],
+    ['NSMotionUsageDescription', 'never asks for it'],
   ])('gives a specific reason in %s', (key, expectedText) => {
     expect(configuration.infoPlist[key]).toContain(expectedText);
   });
 
-  it.each(['Camera', 'Microphone', 'FaceID', 'Motion', 'Reminders'])(
-    'does not declare the unused %s access',
-    (name) => {
-      expect(configuration.infoPlist).not.toHaveProperty(`NS${name}UsageDescription`);
-    },
-  );
+  it.each(['Camera', 'Microphone', 'FaceID', 'Reminders'])('does not declare the unused %s access', (name) => {
+    expect(configuration.infoPlist).not.toHaveProperty(`NS${name}UsageDescription`);
+  });
+
+  it('takes the build number from the environment', () => {
+    expect(configuration.infoPlist.CFBundleVersion).toBe('42');
+  });
 
   it('takes the Google Maps key from the environment', () => {
     expect(configuration.infoPlist.GMSApiKey).toBe('ios-key');

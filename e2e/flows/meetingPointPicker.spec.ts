@@ -44,6 +44,14 @@ test('pasted coordinates are kept exactly', async ({ openApp, backend }) => {
   });
 });
 
+test('pasted coordinates that are out of range get the valid range', async ({ openApp, backend }) => {
+  const { page } = await openPicker({ openApp, backend });
+
+  await page.getByRole('searchbox').fill('97.69843, 11.95729');
+
+  await expect(page.getByText(/Latitude .* -90 to 90/)).toBeVisible();
+});
+
 test('the address follows the pin when the map is dragged', async ({ openApp, backend }) => {
   const picker = await openPicker({ openApp, backend });
 

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sidelight/contracts';
 import { createPublishedWalk, createTestUser } from '../../backend/test/support/factories.ts';
+import { createDraft } from '../../backend/test/support/walkInput.ts';
 import { enterText, getButton, pressButton } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
 import { HAGA_MEETING_POINT, HAGA_ROUTE, openDraftField, waitForStreets } from '../support/mapControls.ts';
@@ -11,6 +12,7 @@ import {
   suspendRequests,
 } from '../support/screenCapture.ts';
 import { createLocationValues } from '../support/simulatedLocation.ts';
+import { getFieldButton } from '../support/walkEditor.ts';
 
 const LONGEST_STOP_NAME = 'The stairway behind Skansen Kronan with the view of the port';
 const LONGEST_MEETING_POINT = {
@@ -61,6 +63,10 @@ test('meeting point picker', async ({ openApp, backend }) => {
   await page.getByRole('searchbox').fill('zzzzzz');
   await page.getByText('Nothing by that name').waitFor();
   await captureScreen(page, 'route/picker-search-empty');
+
+  await page.getByRole('searchbox').fill('97.6984, 11.9572');
+  await page.getByText('Check what you typed').waitFor();
+  await captureScreen(page, 'route/picker-search-invalid');
 
   await selectPlace(page, 'Götaplatsen', /^Götaplatsen/);
   await pressButton(page, 'Edit name and address');
@@ -153,6 +159,42 @@ test('route editor from an empty route', async ({ openApp, backend }) => {
   await page.mouse.click(360, 260);
   await page.getByText('A route can be at most 50 km long.').waitFor();
   await captureScreen(page, 'route/editor-too-long');
+});
+
+test('planning outside the imported regions', async ({ openApp, backend }) => {
+  const { page } = await openDraftField({ openApp, backend }, 'Meeting point', { meetingPoint: null, route: null });
+  await selectPlace(page, 'lisboa', /^Lisbo/);
+  await captureScreen(page, 'route/picker-outside-region');
+  await pressButton(page, 'Set meeting point');
+
+  await getFieldButton(page, 'Route').click();
+  await page.getByText('Tap the map to draw').waitFor();
+  await page.mouse.click(310, 440);
+  await page.mouse.click(230, 530);
+  await enterText(page, 'Stop name', 'Miradouro');
+  await page.mouse.click(80, 480);
+  await page.getByText('No mapped paths here, so tap each turn').waitFor();
+  await captureScreen(page, 'route/editor-outside-region');
+});
+
+test('full map without a route to show', async ({ openApp, backend }) => {
+  const { host, walk } = await createDraft(backend, { meetingPoint: HAGA_MEETING_POINT, route: HAGA_ROUTE });
+  const page = await openApp({ user: host, path: `/#/w/${walk.id}` });
+  await pressButton(page, 'Open the full map');
+
+  async function reconnect(expectedText) {
+    await page.context().setOffline(true);
+    await page.context().setOffline(false);
+    await page.getByText(expectedText).last().waitFor();
+  }
+
+  await host.patch(`/walks/${walk.id}`, { route: null }).expect(200);
+  await reconnect('Edit the walk to draw its route.');
+  await captureScreen(page, 'route/full-map-empty');
+
+  await host.delete(`/walks/${walk.id}`);
+  await reconnect('Out of frame');
+  await captureScreen(page, 'route/full-map-not-found');
 });
 
 test('route sections and full map', async ({ openApp, backend }) => {

@@ -1,4 +1,5 @@
 import type { DevicePosition, LocationAdapter } from '../../../mobile/src/device/location/locationAdapter.ts';
+import { simulateSystemApp } from './browserSystem.ts';
 import { useSimulatedLocationStore } from './simulatedLocationStore.ts';
 
 const UPDATE_INTERVAL_MS = 1000;
@@ -25,6 +26,7 @@ export const browserLocation: LocationAdapter = {
     setState({ background: getState().backgroundAnswer });
     return Promise.resolve(getState().background);
   },
+  openServiceSettings: () => simulateSystemApp('System settings', 'A phone opens its location switch here.'),
   getCurrentPosition: () => Promise.resolve(getPosition()),
   watchPosition(listener) {
     listener(getPosition());

@@ -1,7 +1,7 @@
 import type { SystemAdapter } from '../../../mobile/src/device/system/systemAdapter.ts';
 import { showSystemBanner } from '../SystemBanner.tsx';
 
-function simulateSystemApp(appName: string, text: string, imageUri?: string): Promise<void> {
+export function simulateSystemApp(appName: string, text: string, imageUri?: string): Promise<void> {
   showSystemBanner({ appName, text, imageUri });
   return Promise.resolve();
 }

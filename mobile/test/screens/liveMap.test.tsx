@@ -74,6 +74,31 @@ describe('following the group', () => {
     ]);
   });
 
+  it('keeps the map on a chosen person who moves', async () => {
+    const group = await createGroup();
+    const at = getRelativeTime(backend, -MINUTE_MS).toISOString();
+    await postFix(backend, group.walk, group.host, { lng: 11.9602, at });
+    await openLiveMap(group);
+    await pressButton(/^Test Host, host, 300 m ahead/);
+
+    await postFix(backend, group.walk, group.host, { lng: 11.9592 });
+
+    await waitFor(() => expect(group.device.map.handle.fitCoordinates.mock.lastCall[0][0][1]).toBe(11.9592));
+  });
+
+  it('centres the map on a viewer who has just allowed location', async () => {
+    const group = await createGroup({ access: UNASKED_ACCESS });
+    await openLiveMap(group);
+
+    await pressButton('Centre on me');
+    await screen.findByLabelText('You on the map');
+
+    expect(group.device.map.handle.fitCoordinates).toHaveBeenLastCalledWith([
+      [expect.closeTo(57.7042, 6), 11.9652],
+      [expect.closeTo(57.7048, 6), 11.9652],
+    ]);
+  });
+
   it('gives a viewer who is away from the route directions to the group’s next stop', async () => {
     const group = await createGroup();
     group.device.location.setPosition({ lat: 57.71, lng: 11.97 });

@@ -70,6 +70,17 @@ describe('meeting point picker', () => {
     expect(device.system.openSettings).toHaveBeenCalledTimes(1);
   });
 
+  it('offers the phone’s location switch when location is switched off', async () => {
+    const device = createFakeDevice(backend.baseUrl);
+    device.location.setAccess({ isServiceEnabled: false });
+    await openDraftField('Meeting point', EMPTY_DRAFT, device);
+
+    await pressButton('Use my location');
+    await pressButton('Open Settings');
+
+    expect(device.location.openServiceSettings).toHaveBeenCalledTimes(1);
+  });
+
   it('asks for the address when it cannot be looked up', async () => {
     await openDraftField('Meeting point', { route: null });
     await setNetworkConnected(false);
@@ -154,6 +165,16 @@ describe('route editor', () => {
     await pressButton('Name it Domkyrkan');
 
     expect(await screen.findByText(/^1\.1 km.*about 25 min$/)).toBeOnTheScreen();
+  });
+
+  it('selects a stop by its label', async () => {
+    await openDraftField('Route', {
+      route: { waypoints: TEST_WAYPOINTS, stops: [{ waypointIndex: 1, name: 'Pier' }] },
+    });
+
+    await pressButton('Pier');
+
+    expect(await screen.findByDisplayValue('Pier')).toBeOnTheScreen();
   });
 
   it('warns when the route takes longer than the time window', async () => {

@@ -13,6 +13,7 @@ export function createFakeLocation() {
     getAccess: async () => ({ ...access }),
     requestForegroundPermission: jest.fn(() => answerPrompt('foreground')),
     requestBackgroundPermission: jest.fn(() => answerPrompt('background')),
+    openServiceSettings: jest.fn(async () => undefined),
     getCurrentPosition: jest.fn(async () => getPosition()),
     watchPosition(listener) {
       listeners.add(listener);

@@ -27,8 +27,15 @@ export function RouteLine({ route, walkedDistanceM = 0 }: RouteLineProps): React
     <>
       <AppMapLine coordinates={route.geometry} color={mapColors.routeCasing} width={2 * ROUTE_LINE_WIDTH} zIndex={1} />
       <AppMapLine coordinates={route.geometry} color={mapColors.route} width={ROUTE_LINE_WIDTH} zIndex={2} />
+      {/* Apple Maps ignores `zIndex` and draws the last changed line on top, so these remount with the route. */}
       {getStraightSections(route).map((section, index) => (
-        <AppMapLine key={index} coordinates={section} color={colors.warning} width={ROUTE_LINE_WIDTH} zIndex={3} />
+        <AppMapLine
+          key={`${index},${route.distanceM}`}
+          coordinates={section}
+          color={colors.warning}
+          width={ROUTE_LINE_WIDTH}
+          zIndex={3}
+        />
       ))}
       {walkedDistanceM > 0 && (
         <AppMapLine

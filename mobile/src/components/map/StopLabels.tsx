@@ -1,45 +1,48 @@
-import { toPoint, type Coordinate, type RouteStop } from '@sidelight/contracts';
+import { projectToMercator, toPoint, type Coordinate, type PlanePoint, type RouteStop } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../config/theme.ts';
-import { FIT_MARGIN } from '../../device/map/camera.ts';
+import { getWorldSize } from '../../device/map/camera.ts';
 import { AppText } from '../AppText.tsx';
-import { AppMapMarker } from './AppMap.tsx';
-import { fitToBox } from './RouteOutline.tsx';
+import { AppMapMarker, useMapZoom } from './AppMap.tsx';
 
 const LABEL_SIZE = { width: 120, height: 36 };
 const LABEL_ANCHOR = { x: 0.5, y: 1 };
-const CHARACTER_WIDTH = 8;
+const CHARACTER_WIDTH = 7;
+const LABEL_PADDING = 7;
 
 interface StopLabelsProps {
   waypoints: Coordinate[];
   stops: RouteStop[];
+  onPress?: (waypointIndex: number) => void;
 }
 
 function estimateLabelWidth({ name }: RouteStop): number {
-  return Math.min(LABEL_SIZE.width, name.length * CHARACTER_WIDTH);
+  return Math.min(LABEL_SIZE.width, name.length * CHARACTER_WIDTH + 2 * LABEL_PADDING);
 }
 
-/** Leaves out each stop whose label would overlap an earlier one when the route is fitted to `mapSize`. */
-export function selectLabelledStops({ waypoints, stops }: StopLabelsProps, mapSize: number): RouteStop[] {
-  const positions = fitToBox(waypoints, mapSize, mapSize, FIT_MARGIN);
+/** Omits each stop whose label would overlap an earlier one at `zoom`. */
+export function selectLabelledStops(waypoints: Coordinate[], stops: RouteStop[], zoom: number): RouteStop[] {
+  const worldSize = getWorldSize(zoom);
+  const projectStop = (stop: RouteStop): PlanePoint => projectToMercator(toPoint(waypoints[stop.waypointIndex]));
+
+  function isOverlapping(first: RouteStop, second: RouteStop): boolean {
+    const offsetX = Math.abs(projectStop(first).x - projectStop(second).x) * worldSize;
+    const offsetY = Math.abs(projectStop(first).y - projectStop(second).y) * worldSize;
+    return offsetX < (estimateLabelWidth(first) + estimateLabelWidth(second)) / 2 && offsetY < LABEL_SIZE.height;
+  }
+
   const labelledStops: RouteStop[] = [];
   for (const stop of stops) {
-    const { x, y } = positions[stop.waypointIndex];
-    const hasOverlap = labelledStops.some(
-      (other) =>
-        Math.abs(positions[other.waypointIndex].x - x) < (estimateLabelWidth(other) + estimateLabelWidth(stop)) / 2 &&
-        Math.abs(positions[other.waypointIndex].y - y) < LABEL_SIZE.height,
-    );
-    if (!hasOverlap) labelledStops.push(stop);
+    if (!labelledStops.some((labelledStop) => isOverlapping(labelledStop, stop))) labelledStops.push(stop);
   }
   return labelledStops;
 }
 
 /** The names above the stops' numbers, as children of `AppMap`. */
-export function StopLabels({ waypoints, stops }: StopLabelsProps): ReactElement[] {
-  const { width } = useWindowDimensions();
-  return selectLabelledStops({ waypoints, stops }, width).map(({ waypointIndex, name }) => (
+export function StopLabels({ waypoints, stops, onPress }: StopLabelsProps): ReactElement[] {
+  const zoom = useMapZoom();
+  return selectLabelledStops(waypoints, stops, zoom).map(({ waypointIndex, name }) => (
     <AppMapMarker
       key={waypointIndex}
       point={toPoint(waypoints[waypointIndex])}
@@ -47,6 +50,7 @@ export function StopLabels({ waypoints, stops }: StopLabelsProps): ReactElement[
       size={LABEL_SIZE}
       anchor={LABEL_ANCHOR}
       redrawKey={name}
+      onPress={onPress && (() => onPress(waypointIndex))}
     >
       <View style={styles.label}>
         <AppText variant="badge" numberOfLines={1} allowFontScaling={false}>
@@ -61,7 +65,7 @@ const styles = StyleSheet.create({
   label: {
     alignSelf: 'center',
     maxWidth: '100%',
-    paddingHorizontal: 7,
+    paddingHorizontal: LABEL_PADDING,
     paddingVertical: 1,
     borderRadius: radii.round,
     backgroundColor: colors.overlay,

@@ -24,6 +24,8 @@ export interface LocationAdapter {
   requestForegroundPermission: () => Promise<PermissionState>;
   /** Requires the foreground permission. */
   requestBackgroundPermission: () => Promise<PermissionState>;
+  /** Opens the switch for the whole phone on Android, and the app's settings on iOS, which has no link to it. */
+  openServiceSettings: () => Promise<void>;
   getCurrentPosition: () => Promise<DevicePosition>;
   /** Reports positions while the app is open, also when the phone is stationary. Returns a function that stops it. */
   watchPosition: (listener: (position: DevicePosition) => void) => () => void;

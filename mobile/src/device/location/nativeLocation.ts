@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@sidelight/contracts';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { AppState } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { colors } from '../../config/theme.ts';
 import { toPermissionState } from '../permissionState.ts';
 import type { DevicePosition, LocationAdapter } from './locationAdapter.ts';
@@ -74,6 +74,11 @@ export const nativeLocation: LocationAdapter = {
 
   requestForegroundPermission: async () => toPermissionState(await Location.requestForegroundPermissionsAsync()),
   requestBackgroundPermission: async () => toPermissionState(await Location.requestBackgroundPermissionsAsync()),
+
+  openServiceSettings: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
 
   async getCurrentPosition() {
     const recentLocation = await Location.getLastKnownPositionAsync({ maxAge: MINUTE_MS });

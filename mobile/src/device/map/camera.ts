@@ -27,10 +27,10 @@ export const CAMERA_ANIMATION_MS = 400;
 const WORLD_SIZE_AT_ZOOM_0 = 256;
 const MIN_ZOOM = 3;
 const MAX_ZOOM = 19;
-const STREET_ZOOM = 15.5;
+export const STREET_ZOOM = 15.5;
 const MAX_FIT_ZOOM = 17;
 /** Clears a meeting pin, which stands above its point, and a stop's label. */
-export const FIT_MARGIN = 52;
+const FIT_MARGIN = 52;
 /** A tall map also has floating controls and hints to clear. */
 const TALL_MAP_FIT_MARGIN = 96;
 const MIN_TALL_MAP_HEIGHT = 480;
@@ -39,6 +39,11 @@ const MIN_FIT_SIZE = 60;
 /** The width and height of the whole world in screen points. */
 export function getWorldSize(zoom: number): number {
   return WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
+}
+
+/** The inverse of `getWorldSize`. */
+export function getZoom(worldSize: number): number {
+  return Math.log2(worldSize / WORLD_SIZE_AT_ZOOM_0);
 }
 
 export function getViewportCenter({ width, height, insets }: Viewport): PlanePoint {
@@ -100,7 +105,7 @@ export function fitCamera(coordinates: Coordinate[], viewport: Viewport): Camera
   const { width, height } = getFitSize(viewport);
   const worldSize = Math.min(width / (southEast.x - northWest.x), height / (southEast.y - northWest.y));
   if (worldSize === Infinity) return { center, zoom: STREET_ZOOM };
-  return { center, zoom: Math.min(MAX_FIT_ZOOM, Math.log2(worldSize / WORLD_SIZE_AT_ZOOM_0)) };
+  return { center, zoom: Math.min(MAX_FIT_ZOOM, getZoom(worldSize)) };
 }
 
 export function interpolateCamera(from: Camera, to: Camera, fraction: number): Camera {

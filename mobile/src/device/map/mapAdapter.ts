@@ -27,6 +27,8 @@ export interface MapViewProps {
   /** These two report the user's gestures only, not calls of `MapHandle`. */
   onPanStart?: () => void;
   onPanEnd?: (center: Point) => void;
+  /** Reports the Web Mercator zoom level, whatever changed it. */
+  onZoomChange?: (zoom: number) => void;
   children?: ReactNode;
 }
 

@@ -40,9 +40,15 @@ export const nativeSystem: SystemAdapter = {
   },
 
   subscribeToLinks(listener) {
+    // The library keeps the latest link for the life of the process, in which Android can mount the UI again.
+    function reportLink(url: string): void {
+      Linking.clearInitialURL();
+      listener(url);
+    }
+
     const launchUrl = Linking.getLinkingURL();
-    if (launchUrl) listener(launchUrl);
-    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    if (launchUrl) reportLink(launchUrl);
+    const subscription = Linking.addEventListener('url', ({ url }) => reportLink(url));
     return () => subscription.remove();
   },
 };

@@ -5,11 +5,11 @@ import { AppText } from '../../components/AppText.tsx';
 import { Button } from '../../components/Button.tsx';
 import { AppMap } from '../../components/map/AppMap.tsx';
 import { MapPanel } from '../../components/map/MapPanel.tsx';
+import { MapTitleBar } from '../../components/map/MapTitleBar.tsx';
 import { useMapTopBarHeight } from '../../components/map/MapTopBar.tsx';
 import { RouteOverlay } from '../../components/map/RouteOverlay.tsx';
 import { spacing } from '../../config/theme.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
-import { LiveMapTopBar } from './LiveMapTopBar.tsx';
 import { formatOpeningTime } from './openingTime.ts';
 
 const ESTIMATED_PANEL_HEIGHT = 215;
@@ -41,7 +41,7 @@ export function ClosedLiveMap({ walk, now }: { walk: PublishedWalk; now: Date })
       >
         <RouteOverlay route={walk.route} meetingPoint={walk.meetingPoint} hasStopLabels />
       </AppMap>
-      <LiveMapTopBar title={walk.title} />
+      <MapTitleBar title={walk.title} />
       <MapPanel onHeightChange={setPanelHeight}>
         <View style={styles.text}>
           <AppText role="heading" variant="title">

@@ -1,5 +1,4 @@
 import BottomSheet, { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
-import type { Point } from '@sidelight/contracts';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
@@ -25,7 +24,7 @@ interface LiveDrawerProps {
   animatedTop: SharedValue<number>;
   onCollapsedHeightChange: (height: number) => void;
   onExpandedChange: (isExpanded: boolean) => void;
-  onSelect: (userId: string, point: Point) => void;
+  onSelect: (userId: string) => void;
 }
 
 /** Collapsed, it shows the guidance. Expanded, it also lists everyone on the walk. */

@@ -59,7 +59,12 @@ function OpenCard({ walk }: { walk: PublishedWalk }): ReactElement {
           <View accessible style={styles.headerText}>
             <AppText variant="strong">Live Map</AppText>
             <View style={styles.guidance}>
-              <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.destination}>
+              <AppText
+                variant="caption"
+                color="secondaryText"
+                numberOfLines={distanceM === null ? 2 : 1}
+                style={styles.destination}
+              >
                 {distanceM === null ? title : `To ${destinationName}`}
               </AppText>
               {distanceM !== null && (

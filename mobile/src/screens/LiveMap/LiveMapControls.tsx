@@ -25,7 +25,8 @@ interface LiveMapControlsProps {
   minTop: number;
   isFollowingGroup: boolean;
   onFollowGroup: () => void;
-  onLocate: () => void;
+  onFollowViewer: () => void;
+  onRequestAccess: () => void;
   onOpenChat: () => void;
 }
 
@@ -35,7 +36,8 @@ export function LiveMapControls({
   minTop,
   isFollowingGroup,
   onFollowGroup,
-  onLocate,
+  onFollowViewer,
+  onRequestAccess,
   onOpenChat,
 }: LiveMapControlsProps): ReactElement {
   const { walk, guidance, viewerPosition } = liveWalk;
@@ -49,11 +51,13 @@ export function LiveMapControls({
     <Animated.View style={[styles.controls, positionStyle]}>
       <View style={styles.column}>
         {!isFollowingGroup && <MapPill icon="people" label="Show the group" onPress={onFollowGroup} />}
-        {isFollowingGroup && isAccessMissing && <MapPill icon="navigate" label="Show my distance" onPress={onLocate} />}
+        {isFollowingGroup && isAccessMissing && (
+          <MapPill icon="navigate" label="Show my distance" onPress={onRequestAccess} />
+        )}
         {isFarFromDestination(liveWalk) && <MapPill icon="walk" label="Directions" onPress={openDirections} />}
       </View>
       <View style={styles.column}>
-        <IconButton icon="locate" label="Centre on me" variant="map" onPress={onLocate} />
+        <IconButton icon="locate" label="Centre on me" variant="map" onPress={onFollowViewer} />
         <IconButton
           icon="chatbubbles"
           label="Chat"

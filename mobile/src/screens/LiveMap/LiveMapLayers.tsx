@@ -1,5 +1,6 @@
-import { getFirstName, MINUTE_MS, type Point } from '@sidelight/contracts';
+import { getFirstName, MINUTE_MS } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
+import { useMapZoom } from '../../components/map/AppMap.tsx';
 import { RouteOverlay } from '../../components/map/RouteOverlay.tsx';
 import { useCurrentUser } from '../../stores/sessionStore.ts';
 import { PersonMarker, type MarkerVariant } from './PersonMarker.tsx';
@@ -8,6 +9,8 @@ import { formatFixAge, formatLastSeen, type Walker } from './walkers.ts';
 
 /** With more sharers, avatars shrink and show their age only once it reaches a minute. */
 const MAX_REGULAR_MARKER_COUNT = 12;
+/** Below this zoom level, avatars shrink and the stops lose their names, which the avatars would cover. */
+const MIN_DETAIL_ZOOM = 15.25;
 /** The walked part of the line is redrawn in steps of this length. */
 const WALKED_STEP_M = 10;
 
@@ -16,18 +19,20 @@ interface LiveMapLayersProps {
   /** Small avatars without labels, for the card. */
   isThumbnail?: boolean;
   selectedUserId?: string | null;
-  onSelect?: (userId: string, point: Point) => void;
+  onSelect?: (userId: string) => void;
 }
 
 /** The route and everyone's avatar, as children of `AppMap`. */
 export function LiveMapLayers({ liveWalk, isThumbnail, selectedUserId, onSelect }: LiveMapLayersProps): ReactElement {
   const { walk, walkers, sharerCount, viewerPosition, guidance } = liveWalk;
   const viewer = useCurrentUser();
+  const isCrowded = sharerCount > MAX_REGULAR_MARKER_COUNT;
+  const isZoomedOut = useMapZoom() < MIN_DETAIL_ZOOM;
 
   function getVariant({ user, isHost }: Walker): MarkerVariant {
     if (user.id === selectedUserId) return 'selected';
     if (isHost) return 'host';
-    return isThumbnail || sharerCount > MAX_REGULAR_MARKER_COUNT ? 'compact' : 'regular';
+    return isThumbnail || isCrowded || isZoomedOut ? 'compact' : 'regular';
   }
 
   function renderMarker(walker: Walker): ReactElement | null {
@@ -40,7 +45,7 @@ export function LiveMapLayers({ liveWalk, isThumbnail, selectedUserId, onSelect 
         user={user}
         point={fix}
         variant={variant}
-        label={isThumbnail ? null : getMarkerLabel(walker, variant)}
+        label={isThumbnail ? null : getMarkerLabel(walker, variant, isCrowded)}
         accessibilityLabel={`${user.displayName} on the map${isStale ? `, last seen ${formatLastSeen(ageMs)}` : ''}`}
         isHost={isHost}
         isStale={isStale}
@@ -55,7 +60,7 @@ export function LiveMapLayers({ liveWalk, isThumbnail, selectedUserId, onSelect 
         route={walk.route}
         meetingPoint={walk.meetingPoint}
         walkedDistanceM={Math.round((guidance.progressM ?? 0) / WALKED_STEP_M) * WALKED_STEP_M}
-        hasStopLabels={!isThumbnail}
+        hasStopLabels={!isThumbnail && (!isZoomedOut || sharerCount === 0)}
       />
       {/* A fixed order, because a native map removes and adds a marker whose index changes. */}
       {[...walkers].sort((first, second) => (first.user.id < second.user.id ? -1 : 1)).map(renderMarker)}
@@ -73,9 +78,9 @@ export function LiveMapLayers({ liveWalk, isThumbnail, selectedUserId, onSelect 
   );
 }
 
-function getMarkerLabel({ user, ageMs }: Walker, variant: MarkerVariant): string | null {
+function getMarkerLabel({ user, ageMs }: Walker, variant: MarkerVariant, isCrowded: boolean): string | null {
   const ageText = formatFixAge(ageMs);
   if (variant === 'selected') return `${getFirstName(user.displayName)} · ${ageText}`;
   if (variant === 'host') return `Host · ${ageText}`;
-  return variant === 'compact' && ageMs < MINUTE_MS ? null : ageText;
+  return isCrowded && ageMs < MINUTE_MS ? null : ageText;
 }

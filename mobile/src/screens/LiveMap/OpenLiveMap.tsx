@@ -1,9 +1,11 @@
-import { getWalkPhase, type Point, type PublishedWalk } from '@sidelight/contracts';
+import { getWalkPhase, type PublishedWalk } from '@sidelight/contracts';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { Divider } from '../../components/Divider.tsx';
 import { AppMap } from '../../components/map/AppMap.tsx';
+import { LocationBlockedSheet } from '../../components/map/LocationBlockedSheet.tsx';
+import { MapTitleBar } from '../../components/map/MapTitleBar.tsx';
 import { useMapTopBarHeight } from '../../components/map/MapTopBar.tsx';
 import { colors, sizes, spacing } from '../../config/theme.ts';
 import { canReadPosition } from '../../device/location/locationAdapter.ts';
@@ -14,8 +16,6 @@ import { LiveDrawer } from './LiveDrawer.tsx';
 import { LiveMapControls } from './LiveMapControls.tsx';
 import { LiveMapLayers } from './LiveMapLayers.tsx';
 import { LiveMapNotice } from './LiveMapNotice.tsx';
-import { LiveMapTopBar } from './LiveMapTopBar.tsx';
-import { LocationBlockedSheet } from './LocationBlockedSheet.tsx';
 import { SharingControl } from './SharingControl.tsx';
 import { useMapCamera, type CameraTarget } from './useMapCamera.ts';
 import { useLiveWalk } from './useLiveWalk.ts';
@@ -43,20 +43,20 @@ export function OpenLiveMap({ walk }: { walk: PublishedWalk }): ReactElement {
   const insets = { top: topBarHeight + noticeHeight, bottom: isExpanded ? expandedHeight : collapsedHeight };
   const cameraProps = useMapCamera(liveWalk, cameraTarget, mapHeight - insets.top - insets.bottom);
 
-  const selectWalker = useCallback((userId: string, point: Point) => {
+  const selectWalker = useCallback((userId: string) => {
     setSelectedUserId(userId);
-    setCameraTarget({ lat: point.lat, lng: point.lng });
+    setCameraTarget({ userId });
     setIsExpanded(false);
   }, []);
 
-  async function locateViewer(): Promise<void> {
-    if (!canReadPosition(await requestForegroundAccess())) setIsBlockedSheetOpen(true);
-    else setCameraTarget(liveWalk.viewerPosition ?? 'group');
+  function followTarget(target: CameraTarget): void {
+    setSelectedUserId(null);
+    setCameraTarget(target);
   }
 
-  function followGroup(): void {
-    setSelectedUserId(null);
-    setCameraTarget('group');
+  async function locateViewer(target: CameraTarget): Promise<void> {
+    if (canReadPosition(await requestForegroundAccess())) followTarget(target);
+    else setIsBlockedSheetOpen(true);
   }
 
   const openChat = (): void => navigation.navigate('Chat', { walkId: walk.id }, { pop: true });
@@ -71,7 +71,7 @@ export function OpenLiveMap({ walk }: { walk: PublishedWalk }): ReactElement {
           {...cameraProps}
           accessibilityLabel="Live map"
           insets={insets}
-          onPress={() => setSelectedUserId(null)}
+          onPress={() => selectedUserId !== null && followTarget(null)}
           onPanStart={() => setCameraTarget(null)}
         >
           <LiveMapLayers liveWalk={liveWalk} selectedUserId={selectedUserId} onSelect={selectWalker} />
@@ -81,11 +81,12 @@ export function OpenLiveMap({ walk }: { walk: PublishedWalk }): ReactElement {
           drawerTop={drawerTop}
           minTop={insets.top + spacing.xs}
           isFollowingGroup={cameraTarget === 'group'}
-          onFollowGroup={followGroup}
-          onLocate={() => void locateViewer()}
+          onFollowGroup={() => followTarget('group')}
+          onFollowViewer={() => void locateViewer('viewer')}
+          onRequestAccess={() => void locateViewer('group')}
           onOpenChat={openChat}
         />
-        <LiveMapTopBar title={walk.title} isLive={getWalkPhase(walk, liveWalk.now) === 'live'} />
+        <MapTitleBar title={walk.title} isLive={getWalkPhase(walk, liveWalk.now) === 'live'} />
         <View
           aria-live="polite"
           onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}
@@ -108,7 +109,12 @@ export function OpenLiveMap({ walk }: { walk: PublishedWalk }): ReactElement {
         <Divider />
         <SharingControl walk={walk} />
       </View>
-      {isBlockedSheetOpen && <LocationBlockedSheet onClose={() => setIsBlockedSheetOpen(false)} />}
+      {isBlockedSheetOpen && (
+        <LocationBlockedSheet
+          alternativeText="You can follow the group without it."
+          onClose={() => setIsBlockedSheetOpen(false)}
+        />
+      )}
     </View>
   );
 }

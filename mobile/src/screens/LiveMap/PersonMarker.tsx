@@ -1,5 +1,5 @@
 import type { Point } from '@sidelight/contracts';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useReducer, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
 import type { AvatarUser } from '../../components/Avatar.tsx';
@@ -11,7 +11,7 @@ const LABEL_HEIGHT = 20;
 const LABEL_OVERLAP = 4;
 const STALE_OPACITY = 0.85;
 
-interface MarkerLook {
+interface MarkerStyle {
   avatarSize: number;
   /** The height of the area that holds the avatar with its badge or halo. */
   frameHeight: number;
@@ -22,7 +22,7 @@ interface MarkerLook {
   labelColor?: ColorName;
 }
 
-const LOOKS: Record<'compact' | 'regular' | 'viewer' | 'host' | 'selected', MarkerLook> = {
+const VARIANT_STYLES: Record<'compact' | 'regular' | 'viewer' | 'host' | 'selected', MarkerStyle> = {
   compact: { avatarSize: 26, frameHeight: 26, width: 56, zIndex: 11, ringColor: 'background' },
   regular: { avatarSize: 40, frameHeight: 40, width: 56, zIndex: 11, ringColor: 'text' },
   viewer: {
@@ -37,7 +37,7 @@ const LOOKS: Record<'compact' | 'regular' | 'viewer' | 'host' | 'selected', Mark
   selected: { avatarSize: 48, frameHeight: 60, width: 150, zIndex: 17, ringColor: 'text', labelColor: 'text' },
 };
 
-export type MarkerVariant = keyof typeof LOOKS;
+export type MarkerVariant = keyof typeof VARIANT_STYLES;
 
 interface PersonMarkerProps {
   user: AvatarUser;
@@ -47,7 +47,7 @@ interface PersonMarkerProps {
   accessibilityLabel: string;
   isHost: boolean;
   isStale?: boolean;
-  onSelect?: (userId: string, point: Point) => void;
+  onSelect?: (userId: string) => void;
 }
 
 /** Memoized, so that one person's fix renders one marker. Every prop must be a primitive or keep its identity. */
@@ -61,8 +61,8 @@ export const PersonMarker = memo(function PersonMarker({
   isStale = false,
   onSelect,
 }: PersonMarkerProps): ReactElement {
-  const [loadedAvatarUrl, setLoadedAvatarUrl] = useState<string | null>(null);
-  const { avatarSize, frameHeight, width, zIndex, ringColor, labelColor } = LOOKS[variant];
+  const [imageLoadCount, countImageLoad] = useReducer((count: number) => count + 1, 0);
+  const { avatarSize, frameHeight, width, zIndex, ringColor, labelColor } = VARIANT_STYLES[variant];
   const labelTop = (frameHeight + avatarSize) / 2 - LABEL_OVERLAP;
   const height = labelTop + LABEL_HEIGHT;
   const fillColor = isStale ? undefined : labelColor;
@@ -75,8 +75,8 @@ export const PersonMarker = memo(function PersonMarker({
       anchor={{ x: 0.5, y: frameHeight / 2 / height }}
       zIndex={isStale ? zIndex - 1 : zIndex}
       opacity={isStale ? STALE_OPACITY : 1}
-      redrawKey={[variant, label, isStale, user.displayName, user.avatarUrl, loadedAvatarUrl].join()}
-      onPress={onSelect && (() => onSelect(user.id, point))}
+      redrawKey={[variant, label, isStale, user.displayName, user.avatarUrl, imageLoadCount].join()}
+      onPress={onSelect && (() => onSelect(user.id))}
     >
       <View style={[styles.frame, { height: frameHeight }, variant === 'viewer' && styles.halo]}>
         <MarkerAvatar
@@ -85,7 +85,7 @@ export const PersonMarker = memo(function PersonMarker({
           ringColor={isStale ? 'secondaryText' : ringColor}
           isHost={isHost}
           isStale={isStale}
-          onImageLoad={() => setLoadedAvatarUrl(user.avatarUrl)}
+          onImageLoad={countImageLoad}
         />
       </View>
       {label !== null && (

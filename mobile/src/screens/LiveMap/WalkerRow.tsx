@@ -1,4 +1,3 @@
-import type { Point } from '@sidelight/contracts';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
@@ -11,10 +10,10 @@ import { useAppNavigation } from '../../navigation/routes.ts';
 import { formatLastSeen, type Walker } from './walkers.ts';
 
 interface WalkerRowProps extends Walker {
-  onSelect: (userId: string, point: Point) => void;
+  onSelect: (userId: string) => void;
 }
 
-/** The avatar opens the profile. The rest of the row centres the map on a person who is sharing. */
+/** The avatar opens the profile. The rest of the row makes the map follow a person who is sharing. */
 export const WalkerRow = memo(function WalkerRow({
   user,
   isHost,
@@ -38,7 +37,7 @@ export const WalkerRow = memo(function WalkerRow({
       <Touchable
         aria-label={labelParts.filter(Boolean).join(', ')}
         pressedScale={0.98}
-        onPress={fix ? () => onSelect(user.id, fix) : openProfile}
+        onPress={fix ? () => onSelect(user.id) : openProfile}
         style={styles.details}
       >
         <View style={styles.text}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { getBounds, getDistanceM, SECOND_MS, toCoordinate, type Coordinate, type Point } from '@sidelight/contracts';
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { MapHandle } from '../../device/map/mapAdapter.ts';
@@ -14,7 +15,7 @@ const CONTROLS_MARGIN_FRACTION = 0.2;
 const POINT_FRAME_RADIUS_DEGREES = 0.0003;
 
 /** Null after the user has moved the map. */
-export type CameraTarget = 'group' | Point | null;
+export type CameraTarget = 'group' | 'viewer' | { userId: string } | null;
 
 interface MapCameraProps {
   ref: RefObject<MapHandle | null>;
@@ -27,19 +28,28 @@ export function useMapCamera(liveWalk: LiveWalk, target: CameraTarget, visibleHe
   const groupFrame = getGroupFrame(liveWalk, visibleHeight);
   const fitGroup = useEffectEvent(() => mapRef.current?.fitCoordinates(groupFrame));
   const hasViewerPosition = liveWalk.viewerPosition !== null;
+  const isFocused = useIsFocused();
+  const personPoint = getPersonPoint(liveWalk, target);
 
   useEffect(() => {
-    if (target !== 'group') return;
+    if (target !== 'group' || !isFocused) return;
     fitGroup();
     const timer = setInterval(() => fitGroup(), REFIT_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [target, visibleHeight, hasViewerPosition, liveWalk.sharerCount]);
+  }, [target, isFocused, visibleHeight, hasViewerPosition, liveWalk.sharerCount]);
 
   useEffect(() => {
-    if (target !== 'group' && target !== null) mapRef.current?.fitCoordinates(getPointFrame(target));
-  }, [target, visibleHeight]);
+    if (personPoint && isFocused) mapRef.current?.fitCoordinates(getPointFrame(personPoint));
+  }, [personPoint, isFocused, visibleHeight]);
 
   return { ref: mapRef, initialCoordinates: groupFrame };
+}
+
+/** Null unless `target` is one person who has a position. */
+function getPersonPoint({ viewerPosition, walkers }: LiveWalk, target: CameraTarget): Point | null {
+  if (target === null || target === 'group') return null;
+  if (target === 'viewer') return viewerPosition;
+  return walkers.find(({ user }) => user.id === target.userId)?.fix ?? null;
 }
 
 function getPointFrame({ lat, lng }: Point): Coordinate[] {

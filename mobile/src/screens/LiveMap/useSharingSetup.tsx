@@ -1,6 +1,7 @@
 import type { PublishedWalk } from '@sidelight/contracts';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
+import { LocationBlockedSheet } from '../../components/map/LocationBlockedSheet.tsx';
 import { canReadPosition } from '../../device/location/locationAdapter.ts';
 import { startSharing } from '../../services/locationSharing.service.ts';
 import {
@@ -9,7 +10,6 @@ import {
   requestForegroundAccess,
 } from '../../stores/locationAccessStore.ts';
 import { saveSharingState, useSharingStore } from '../../stores/sharingStore.ts';
-import { LocationBlockedSheet } from './LocationBlockedSheet.tsx';
 import { SharingExplanationSheet } from './SharingExplanationSheet.tsx';
 
 interface SharingSetup {
@@ -49,7 +49,12 @@ export function useSharingSetup(walk: PublishedWalk): SharingSetup {
         {sheetName === 'explanation' && (
           <SharingExplanationSheet walk={walk} onContinue={requestAndStart} onClose={closeSheet} />
         )}
-        {sheetName === 'blocked' && <LocationBlockedSheet onClose={closeSheet} />}
+        {sheetName === 'blocked' && (
+          <LocationBlockedSheet
+            alternativeText="Until then you see the group, but they don’t see you."
+            onClose={closeSheet}
+          />
+        )}
       </>
     ),
   };

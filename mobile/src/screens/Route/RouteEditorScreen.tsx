@@ -105,7 +105,7 @@ function RouteEditor({ meetingPoint, initialRoute }: RouteEditorProps): ReactEle
       <EditorStatus
         state={state}
         durationMinutes={durationMinutes}
-        hasStraightLegs={preview.legs.some((leg) => !leg.isSnapped)}
+        resolvedLegs={preview.legs.filter((_leg, index) => !preview.pendingLegIndexes.includes(index))}
         hasSnappingError={snappingError !== null}
         onRetry={retrySnapping}
         dispatch={applyAction}

@@ -2,21 +2,21 @@ import type { Route, Walk } from '@sidelight/contracts';
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWalk } from '../../api/walks.ts';
-import { AppText } from '../../components/AppText.tsx';
+import { Button } from '../../components/Button.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
+import { ErrorState } from '../../components/ErrorState.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
 import { AppMap } from '../../components/map/AppMap.tsx';
 import { MapControlRow } from '../../components/map/MapControlRow.tsx';
-import { MAP_CONTROL_STYLE } from '../../components/map/mapControlStyle.ts';
 import { MapPanel } from '../../components/map/MapPanel.tsx';
-import { MapTopBar, useMapTopBarHeight } from '../../components/map/MapTopBar.tsx';
+import { MapScreenSkeleton } from '../../components/map/MapScreenSkeleton.tsx';
+import { MapTitleBar } from '../../components/map/MapTitleBar.tsx';
+import { useMapTopBarHeight } from '../../components/map/MapTopBar.tsx';
 import { getOverlayCoordinates, RouteOverlay } from '../../components/map/RouteOverlay.tsx';
+import { UnavailableMap } from '../../components/map/UnavailableMap.tsx';
 import { OfflineBanner } from '../../components/OfflineBanner.tsx';
-import { getUsableData, QueryFallback } from '../../components/QueryContent.tsx';
-import { Screen } from '../../components/Screen.tsx';
-import { ScreenHeader } from '../../components/ScreenHeader.tsx';
+import { getUsableData } from '../../components/QueryContent.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
-import { RowListSkeleton, Skeleton, SkeletonBlock } from '../../components/Skeleton.tsx';
 import { radii, spacing } from '../../config/theme.ts';
 import type { MapHandle } from '../../device/map/mapAdapter.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
@@ -25,6 +25,7 @@ import { StopList } from './StopList.tsx';
 import { getScheduledStops } from './stopSchedule.ts';
 import { StraightLegNote } from './StraightLegNote.tsx';
 
+const TITLE = 'The route';
 const MAX_LIST_HEIGHT_FRACTION = 0.19;
 
 function RouteMap({ walk, route }: { walk: Walk; route: Route }): ReactElement {
@@ -44,13 +45,7 @@ function RouteMap({ walk, route }: { walk: Walk; route: Route }): ReactElement {
       >
         <RouteOverlay route={route} meetingPoint={walk.meetingPoint} hasStopLabels />
       </AppMap>
-      <MapTopBar>
-        <View style={styles.title}>
-          <AppText role="heading" weight="bold" numberOfLines={1} style={styles.titleText}>
-            {walk.title}
-          </AppText>
-        </View>
-      </MapTopBar>
+      <MapTitleBar title={walk.title} />
       <MapControlRow panelHeight={panelHeight}>
         <IconButton
           icon="scan-outline"
@@ -61,7 +56,7 @@ function RouteMap({ walk, route }: { walk: Walk; route: Route }): ReactElement {
       </MapControlRow>
       <MapPanel onHeightChange={setPanelHeight} style={styles.panel}>
         <OfflineBanner style={styles.banner} />
-        <SectionHeader title="The route" detail={formatRouteSummary(route)} />
+        <SectionHeader title={TITLE} detail={formatRouteSummary(route)} />
         <ScrollView style={{ maxHeight: maxListHeight }}>
           <StopList
             stops={getScheduledStops(route, walk)}
@@ -74,39 +69,27 @@ function RouteMap({ walk, route }: { walk: Walk; route: Route }): ReactElement {
   );
 }
 
-function RouteMapSkeleton(): ReactElement {
-  return (
-    <View style={styles.skeleton}>
-      <Skeleton>
-        <SkeletonBlock height={340} radius={radii.card} />
-      </Skeleton>
-      <RowListSkeleton rowCount={3} pictureSize={30} />
-    </View>
-  );
-}
-
-export function RouteMapScreen({ route: { params } }: ScreenProps<'RouteMap'>): ReactElement {
-  const query = useWalk(params.walkId);
-  const walk = getUsableData(query);
+export function RouteMapScreen({ route: { params }, navigation }: ScreenProps<'RouteMap'>): ReactElement {
+  const walkQuery = useWalk(params.walkId);
+  const walk = getUsableData(walkQuery);
   if (walk?.route && walk.route.legs.length > 0) return <RouteMap walk={walk} route={walk.route} />;
+  if (!walk && !walkQuery.error) return <MapScreenSkeleton title={TITLE} />;
 
   return (
-    <Screen>
-      <ScreenHeader title="The route" />
+    <UnavailableMap title={TITLE}>
       {walk ? (
-        <EmptyState picture="map" title="No route yet" message="Edit the walk to draw its route." />
+        <EmptyState picture="map" title="No route yet" message="Edit the walk to draw its route.">
+          <Button label="Edit walk" onPress={() => navigation.replace('WalkEditor', { walkId: walk.id })} />
+        </EmptyState>
       ) : (
-        <QueryFallback query={query} skeleton={<RouteMapSkeleton />} />
+        <ErrorState error={walkQuery.error} onRetry={() => void walkQuery.refetch()} />
       )}
-    </Screen>
+    </UnavailableMap>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  title: { ...MAP_CONTROL_STYLE, flexShrink: 1, paddingHorizontal: spacing.lg },
-  titleText: { flexShrink: 1 },
   panel: { gap: spacing.sm },
   banner: { borderRadius: radii.smallButton, paddingHorizontal: spacing.md },
-  skeleton: { gap: spacing.gutter, paddingHorizontal: spacing.gutter },
 });

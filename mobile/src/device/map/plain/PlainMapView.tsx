@@ -1,5 +1,5 @@
 import type { PlanePoint } from '@sidelight/contracts';
-import { useImperativeHandle, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useImperativeHandle, useLayoutEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { mapColors } from '../../../config/theme.ts';
@@ -26,6 +26,7 @@ export function PlainMapView({
   onPress,
   onPanStart,
   onPanEnd,
+  onZoomChange,
   backdrop,
   children,
 }: PlainMapViewProps): ReactElement {
@@ -34,6 +35,10 @@ export function PlainMapView({
   const viewport = useMemo(() => ({ width, height, insets: { top, bottom } }), [width, height, top, bottom]);
   const fittedCamera = useMemo(() => fitCamera(fittedCoordinates, viewport), [fittedCoordinates, viewport]);
   const { camera, getCamera, setCamera, animateCamera } = useCamera(fittedCamera);
+
+  useLayoutEffect(() => {
+    onZoomChange?.(camera.zoom);
+  }, [onZoomChange, camera.zoom]);
 
   useImperativeHandle(ref, () => ({
     fitCoordinates: (coordinates) => animateCamera(fitCamera(coordinates, viewport)),

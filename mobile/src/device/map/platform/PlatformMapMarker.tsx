@@ -7,7 +7,12 @@ import { fromLatLng, toLatLng } from './mapConversion.ts';
 /** Google Maps copies a tracked marker into a bitmap on every frame, so tracking ends soon after each change. */
 const TRACKING_DURATION_MS = 500;
 
-export function PlatformMapMarker({
+/** Android reads a marker's `zIndex` only when it creates the marker. */
+export function PlatformMapMarker(props: MapMarkerProps): ReactElement {
+  return <SnapshotMarker key={props.zIndex} {...props} />;
+}
+
+function SnapshotMarker({
   point,
   accessibilityLabel,
   size,

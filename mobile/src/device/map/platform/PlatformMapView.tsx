@@ -1,5 +1,5 @@
 import type { Coordinate } from '@sidelight/contracts';
-import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type Details, type MapPressEvent, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -9,48 +9,63 @@ import { CAMERA_ANIMATION_MS, getFitSize, NO_INSETS } from '../camera.ts';
 import type { MapViewProps } from '../mapAdapter.ts';
 import { hasGoogleMapsKey } from './googleMapsKey.ts';
 import googleMapStyle from './googleMapStyle.json';
-import { fromLatLng, getFittedRegion, toLatLng } from './mapConversion.ts';
+import { fromLatLng, getFittedRegion, getRegionZoom, toLatLng } from './mapConversion.ts';
+
+/**
+ * Android runs a view's commands before the prop changes of the same frame, and a changed `mapPadding` cancels a
+ * camera animation. A fit therefore waits until the padding is applied.
+ */
+const FIT_DELAY_MS = 50;
+/** Google Maps on Android cannot fit a region into a map that its padding covers. */
+const MIN_UNPADDED_HEIGHT = 40;
 
 /** Google Maps, or Apple Maps in an iOS build without a key. */
 export function PlatformMapView({
   ref,
   accessibilityLabel,
   initialCoordinates,
-  insets: { top, bottom } = NO_INSETS,
+  insets = NO_INSETS,
   isInteractive = true,
   onPress,
   onPanStart,
   onPanEnd,
+  onZoomChange,
   children,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [isReady, setIsReady] = useState(false);
-  // The native map ignores camera changes until it is ready, so the last one requested is applied then.
-  const pendingCoordinates = useRef<Coordinate[] | null>(initialCoordinates);
+  const [fitRequest, setFitRequest] = useState({ coordinates: initialCoordinates, isAnimated: false });
   const hasTouchSinceCameraChange = useRef(false);
   const isPanning = useRef(false);
-  const durationMs = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
+  const isMotionReduced = useReducedMotion();
   const isGoogleMap = hasGoogleMapsKey();
+  const { top } = insets;
+  const bottom = Math.max(0, Math.min(insets.bottom, height - top - MIN_UNPADDED_HEIGHT));
   const viewport = { width, height, insets: { top, bottom } };
 
+  const applyFit = useEffectEvent((coordinates: Coordinate[], isAnimated: boolean) => {
+    hasTouchSinceCameraChange.current = false;
+    const region = getFittedRegion(coordinates, viewport);
+    mapRef.current?.animateToRegion(region, isAnimated ? CAMERA_ANIMATION_MS : 0);
+    onZoomChange?.(getRegionZoom(region, width));
+  });
+
   useEffect(() => {
-    if (!isReady || !pendingCoordinates.current) return;
-    const region = getFittedRegion(pendingCoordinates.current, { width, height, insets: { top, bottom } });
-    pendingCoordinates.current = null;
-    mapRef.current?.animateToRegion(region, 0);
-  }, [isReady, width, height, top, bottom]);
+    // The native map ignores camera changes until it is ready.
+    if (!isReady) return;
+    const timer = setTimeout(() => applyFit(fitRequest.coordinates, fitRequest.isAnimated), FIT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isReady, fitRequest]);
 
   useImperativeHandle(ref, () => ({
-    fitCoordinates(coordinates) {
-      hasTouchSinceCameraChange.current = false;
-      if (isReady) mapRef.current?.animateToRegion(getFittedRegion(coordinates, viewport), durationMs);
-      else pendingCoordinates.current = coordinates;
-    },
+    fitCoordinates: (coordinates) => setFitRequest({ coordinates, isAnimated: isReady && !isMotionReduced }),
     centerOnPoint(point) {
       hasTouchSinceCameraChange.current = false;
-      if (isReady) mapRef.current?.animateCamera({ center: toLatLng(point) }, { duration: durationMs });
-      else pendingCoordinates.current = [[point.lat, point.lng]];
+      const camera = { center: toLatLng(point) };
+      // `animateCamera` replaces a duration of 0 with its default.
+      if (isMotionReduced) mapRef.current?.setCamera(camera);
+      else mapRef.current?.animateCamera(camera, { duration: CAMERA_ANIMATION_MS });
     },
   }));
 
@@ -68,6 +83,7 @@ export function PlatformMapView({
   function handleRegionChangeComplete(region: Region): void {
     if (isPanning.current) onPanEnd?.(fromLatLng(region));
     isPanning.current = false;
+    onZoomChange?.(getRegionZoom(region, width));
   }
 
   return (

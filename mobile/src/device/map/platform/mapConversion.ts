@@ -1,13 +1,20 @@
-import type { Coordinate, Point } from '@sidelight/contracts';
+import { wrapLongitude, type Coordinate, type Point } from '@sidelight/contracts';
 import type { LatLng, Region } from 'react-native-maps';
-import { fitCamera, getWorldSize, offsetPoint, type Viewport } from '../camera.ts';
+import { fitCamera, getWorldSize, getZoom, offsetPoint, type Viewport } from '../camera.ts';
 
 export function toLatLng({ lat, lng }: Point): LatLng {
   return { latitude: lat, longitude: lng };
 }
 
 export function fromLatLng({ latitude, longitude }: LatLng): Point {
-  return { lat: latitude, lng: longitude };
+  // Google Maps on iOS reports a centre beyond 180 when the map spans that meridian.
+  return { lat: latitude, lng: wrapLongitude(longitude) };
+}
+
+export function getRegionZoom({ longitudeDelta }: Region, mapWidth: number): number {
+  // Android reports a negative `longitudeDelta` across the 180th meridian.
+  const visibleDegrees = longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360;
+  return getZoom((360 * mapWidth) / visibleDegrees);
 }
 
 /**

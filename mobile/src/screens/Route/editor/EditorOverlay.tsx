@@ -101,7 +101,11 @@ export function EditorOverlay({ meetingPoint, ...editorProps }: EditorProps & { 
           zIndex={4}
         />
       ))}
-      <StopLabels waypoints={preview.waypoints} stops={labelledStops} />
+      <StopLabels
+        waypoints={preview.waypoints}
+        stops={labelledStops}
+        onPress={(index) => dispatch({ type: 'selectWaypoint', id: waypoints[index].id })}
+      />
       <MeetingPinMarker point={meetingPoint} onPress={() => dispatch({ type: 'closeLoop' })} />
       {waypoints.map(({ id }, index) => index > 0 && <WaypointMarker key={id} index={index} {...editorProps} />)}
       {canInsert && (

@@ -1,3 +1,4 @@
+import type { RouteLeg } from '@sidelight/contracts';
 import type { Dispatch, ReactElement } from 'react';
 import { useIsOffline } from '../../../stores/connectivityStore.ts';
 import { getTimeWindowMinutes, useWalkEditorStore } from '../../../stores/walkEditorStore.ts';
@@ -8,7 +9,8 @@ import type { EditorAction, EditorState } from './editorState.ts';
 interface EditorStatusProps {
   state: EditorState;
   durationMinutes: number;
-  hasStraightLegs: boolean;
+  /** The legs for which the server has answered. */
+  resolvedLegs: RouteLeg[];
   hasSnappingError: boolean;
   onRetry: () => void;
   dispatch: Dispatch<EditorAction>;
@@ -17,7 +19,7 @@ interface EditorStatusProps {
 export function EditorStatus({
   state,
   durationMinutes,
-  hasStraightLegs,
+  resolvedLegs,
   hasSnappingError,
   onRetry,
   dispatch,
@@ -27,6 +29,10 @@ export function EditorStatus({
   const isMoving = state.mode === 'moving';
   // At most one piece of advice is shown, and none beside an action, so that hints never cover much of the map.
   const isAdviceShown = !isMoving && !hasSnappingError && state.refusalMessage === null;
+  const hasStraightLegs = resolvedLegs.some((leg) => !leg.isSnapped);
+  const straightLegMessage = resolvedLegs.some((leg) => leg.isSnapped)
+    ? 'Amber lines follow no mapped path'
+    : 'No mapped paths here, so tap each turn';
 
   function resetMode(): void {
     dispatch({ type: 'resetMode' });
@@ -62,7 +68,7 @@ export function EditorStatus({
         <MapHint icon="time" color="warning" message={`Runs ${formatDuration(excessMinutes)} past the walk’s end`} />
       )}
       {isAdviceShown && excessMinutes <= 0 && hasStraightLegs && (
-        <MapHint icon="trail-sign" color="warning" message="Amber lines follow no mapped path" />
+        <MapHint icon="trail-sign" color="warning" message={straightLegMessage} />
       )}
     </MapHintStack>
   );

@@ -20,7 +20,7 @@ export function StartPanel({
           {hasRoute ? 'Tap the map to go on' : 'Tap the map to draw'}
         </AppText>
         <AppText variant="caption" color="secondaryText">
-          {hasRoute ? 'Or tap a point to name, move or delete it.' : 'The line follows streets and footpaths.'}
+          {hasRoute ? 'Or tap a point to name, move or delete it.' : 'The line follows paths where we have them.'}
         </AppText>
       </View>
       <View accessible style={styles.start}>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { usePlaceSearch } from '../../../api/geo.ts';
-import { getErrorMessage } from '../../../api/requestError.ts';
+import { getErrorMessage, hasErrorCode } from '../../../api/requestError.ts';
 import { AppText } from '../../../components/AppText.tsx';
 import { Button } from '../../../components/Button.tsx';
 import type { IconName } from '../../../components/Icon.tsx';
@@ -75,6 +75,18 @@ function PlaceRow({ place, searchText, hasDistance, onPress }: PlaceRowProps): R
   );
 }
 
+function SearchError({ error, onRetry }: { error: Error; onRetry: () => void }): ReactElement {
+  const isInvalidInput = hasErrorCode(error, 'VALIDATION_FAILED');
+  return (
+    <ListRow
+      leading={<IconTile icon="alert-circle" color="warning" size={TILE_SIZE} />}
+      title={isInvalidInput ? 'Check what you typed' : 'Search didn’t work'}
+      subtitle={getErrorMessage(error)}
+      trailing={!isInvalidInput && <Button label="Retry" variant="link" size="small" onPress={onRetry} />}
+    />
+  );
+}
+
 interface PlaceResultsProps {
   searchText: string;
   origin: Point | null;
@@ -93,14 +105,7 @@ export function PlaceResults({ searchText, origin, onSelect, onClose }: PlaceRes
     <View style={[styles.card, { top, maxHeight: Math.min(MAX_LIST_HEIGHT, availableHeight) }]}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {!places && !error && <RowListSkeleton rowCount={3} pictureSize={TILE_SIZE} pictureRadius={12} />}
-        {!places && error && (
-          <ListRow
-            leading={<IconTile icon="alert-circle" color="warning" size={TILE_SIZE} />}
-            title="Search didn’t work"
-            subtitle={getErrorMessage(error)}
-            trailing={<Button label="Retry" variant="link" size="small" onPress={() => void refetch()} />}
-          />
-        )}
+        {!places && error && <SearchError error={error} onRetry={() => void refetch()} />}
         {places?.length === 0 && (
           <ListRow
             leading={<IconTile icon="search" size={TILE_SIZE} />}

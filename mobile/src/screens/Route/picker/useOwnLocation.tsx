@@ -1,9 +1,12 @@
 import type { Point } from '@sidelight/contracts';
 import { useState, type ReactElement } from 'react';
-import { ConfirmSheet } from '../../../components/ConfirmSheet.tsx';
-import { getDevice } from '../../../device/device.ts';
+import { LocationBlockedSheet } from '../../../components/map/LocationBlockedSheet.tsx';
+import { canReadPosition } from '../../../device/location/locationAdapter.ts';
 import { useDevicePosition } from '../../../hooks/useDevicePosition.ts';
-import { showErrorToast } from '../../../stores/toastStore.ts';
+import { useLocationAccess } from '../../../hooks/useLocationAccess.ts';
+import { ConfirmSheet } from '../../../components/ConfirmSheet.tsx';
+
+const ALTERNATIVE_TEXT = 'Or search for the place instead.';
 
 interface OwnLocation {
   /** Known without a prompt. */
@@ -16,8 +19,10 @@ interface OwnLocation {
 }
 
 export function useOwnLocation(onLocated: (point: Point) => void): OwnLocation {
-  const { permission, position, isLocating, requestPosition } = useDevicePosition();
+  const { position, isLocating, requestPosition } = useDevicePosition();
+  const hasAccess = canReadPosition(useLocationAccess());
   const [status, setStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
+  const closeSheet = (): void => setStatus('idle');
 
   async function locateDevice(): Promise<void> {
     setStatus('pending');
@@ -26,24 +31,25 @@ export function useOwnLocation(onLocated: (point: Point) => void): OwnLocation {
     if (newPosition) onLocated(newPosition);
   }
 
-  function openSettings(): void {
-    setStatus('idle');
-    getDevice().system.openSettings().catch(showErrorToast);
+  function renderFailureSheet(): ReactElement {
+    if (!hasAccess) return <LocationBlockedSheet alternativeText={ALTERNATIVE_TEXT} onClose={closeSheet} />;
+    return (
+      <ConfirmSheet
+        icon="locate"
+        title="We couldn’t find you"
+        message={`Try again outdoors or near a window. ${ALTERNATIVE_TEXT}`}
+        confirmLabel="Try again"
+        isDestructive={false}
+        onConfirm={() => void locateDevice()}
+        onClose={closeSheet}
+      />
+    );
   }
 
-  const isGranted = permission === 'granted';
-  const failureSheet =
-    status === 'failed' ? (
-      <ConfirmSheet
-        icon="location-outline"
-        title={isGranted ? 'We couldn’t find you' : 'Location is off for Sidelight'}
-        message={`${isGranted ? 'Check that location is on' : 'Allow it'} in Settings, or search for the place instead.`}
-        confirmLabel="Open Settings"
-        isDestructive={false}
-        onConfirm={openSettings}
-        onClose={() => setStatus('idle')}
-      />
-    ) : null;
-
-  return { position, isLocating: isLocating || status === 'pending', locateDevice, failureSheet };
+  return {
+    position,
+    isLocating: isLocating || status === 'pending',
+    locateDevice,
+    failureSheet: status === 'failed' ? renderFailureSheet() : null,
+  };
 }

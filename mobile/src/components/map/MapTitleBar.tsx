@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText.tsx';
-import { LiveBadge } from '../../components/Badge.tsx';
-import { MAP_CONTROL_STYLE } from '../../components/map/mapControlStyle.ts';
-import { MapTopBar } from '../../components/map/MapTopBar.tsx';
+import { AppText } from '../AppText.tsx';
+import { LiveBadge } from '../Badge.tsx';
+import { MAP_CONTROL_STYLE } from './mapControlStyle.ts';
+import { MapTopBar } from './MapTopBar.tsx';
 import { spacing } from '../../config/theme.ts';
 
-export function LiveMapTopBar({ title, isLive = false }: { title: string; isLive?: boolean }): ReactElement {
+export function MapTitleBar({ title, isLive = false }: { title: string; isLive?: boolean }): ReactElement {
   return (
     <MapTopBar>
       <View style={[styles.capsule, isLive && styles.withBadge]}>
