@@ -147,7 +147,7 @@ test('outside the walk’s time', async ({ openApp, backend }) => {
 test('unavailable states', async ({ openApp, backend }) => {
   const { viewer, host, walk } = await createGroup(backend);
   const share = { walkId: walk.id, walkTitle: walk.title, endAt: walk.endAt, isBackgroundRequested: true };
-  const storedValues = { locationSharing: JSON.stringify({ share, clockOffsetMs: 0 }) };
+  const storedValues = { locationSharing: JSON.stringify({ state: { share } }) };
 
   async function openFromSharingBar(preparePage) {
     const newPage = await openApp({ user: viewer, storedValues, preparePage });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createTestUser, getNotificationKinds } from '../support/factories.ts';
 import { createComment } from '../support/photoFactories.ts';
@@ -19,6 +20,16 @@ describe('adding a comment', () => {
     expect(response.body.items).toMatchObject([
       { body: 'That <b>pink</b>.\nHow?', author: { displayName: 'Maya Okafor' } },
     ]);
+  });
+
+  it('returns the saved comment for a repeated clientId', async () => {
+    const { member, photo } = await createAlbum(server);
+    const input = { body: 'Lovely', clientId: randomUUID() };
+    const path = `/photos/${photo.id}/comments`;
+
+    const responses = await Promise.all([member.post(path, input).expect(201), member.post(path, input).expect(201)]);
+
+    expect(responses[1].body.id).toBe(responses[0].body.id);
   });
 
   it('raises the photo’s comment count', async () => {

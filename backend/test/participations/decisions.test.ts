@@ -191,6 +191,23 @@ describe('a check-in', () => {
     expect([response.status, response.body.code]).toEqual([409, expectedCode]);
   });
 
+  it.each([
+    ['host', 1],
+    ['attendee', 1],
+    ['member', 0],
+  ])('sends the %s %i walk:changed events', async (role, expectedCount) => {
+    const member = await createTestUser(server);
+    const { host, walk } = await createLiveWalk(server, { members: [member] });
+    const { id, user: attendee } = await createParticipation(server, walk, 'confirmed');
+    const socket = await connectTestSocket(server, { host, attendee, member }[role]);
+
+    await host.patch(`/participations/${id}`, { checkedIn: true });
+
+    // An acknowledgement arrives after every event that was emitted before it.
+    await socket.emitWithAck('loc:fix', {});
+    expect(socket.getEvents('walk:changed')).toHaveLength(expectedCount);
+  });
+
   it('is rejected for a user without a spot', async () => {
     const { host, path } = await createAttendee('waitlisted', createLiveWalk);
 

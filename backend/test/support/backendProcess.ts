@@ -20,6 +20,8 @@ interface BackendProcessOptions extends TemporaryServerOptions {
   /** Seeds the demo accounts and walks; implies `hasMapData`. */
   hasDemoData?: boolean;
   nodeArguments?: string[];
+  /** The database of a killed backend, to use instead of a new one. */
+  databaseUrl?: string;
 }
 
 interface BackendLocations {

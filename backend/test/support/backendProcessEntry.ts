@@ -9,7 +9,7 @@ import { startTemporaryServer } from './temporaryServer.ts';
 const options = JSON.parse(process.argv[2]);
 const disconnection = once(process, 'disconnect');
 
-const databaseUrl = await createTemporaryDatabase();
+const databaseUrl = options.databaseUrl ?? (await createTemporaryDatabase());
 await migrateDatabase(databaseUrl, createLogger('error'));
 const server = await startTemporaryServer(databaseUrl, {
   ...options,

@@ -1,6 +1,6 @@
 import { createRouteTrack, getTrackPoint, SECOND_MS, type Walk } from '@sidelight/contracts';
 import { queryClient } from '../../../mobile/src/api/queryClient.ts';
-import { getWalkKey } from '../../../mobile/src/api/walks.ts';
+import { getWalkKey } from '../../../mobile/src/api/walkKeys.ts';
 import { navigationRef } from '../../../mobile/src/navigation/externalNavigation.ts';
 import { useSimulatedLocationStore } from './simulatedLocationStore.ts';
 

@@ -1,6 +1,7 @@
 import type { AlbumSummary, Page, Photo, PhotoComment } from '@sidelight/contracts';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
+import { v4 as createUuid } from 'uuid';
 import {
   fetchPhoto,
   getAlbumSummaryKey,
@@ -16,6 +17,11 @@ import { usePagedQuery, type PagedQuery } from './pagedQuery.ts';
 import { queryClient } from './queryClient.ts';
 
 const PHOTO_DELETION_KEY = ['photoDeletion'];
+
+interface NewComment {
+  photo: Photo;
+  body: string;
+}
 
 export function useAlbumSummary(walkId: string): UseQueryResult<AlbumSummary> {
   return useQuery({
@@ -63,9 +69,21 @@ export function isDeletingPhoto(photoId: string): boolean {
   return mutationCount > 0;
 }
 
-export function useAddComment(): UseMutationResult<PhotoComment, Error, { photo: Photo; body: string }> {
+export function useAddComment(): UseMutationResult<PhotoComment, Error, NewComment> {
+  // A request can fail after the server saved the comment, so sending the same text again repeats its `clientId`.
+  const unacknowledgedClientIds = useRef(new Map<string, string>());
+
+  async function postComment({ photo, body }: NewComment): Promise<PhotoComment> {
+    const commentKey = `${photo.id}:${body}`;
+    const clientId = unacknowledgedClientIds.current.get(commentKey) ?? createUuid();
+    unacknowledgedClientIds.current.set(commentKey, clientId);
+    const comment = await api.post<PhotoComment>(`/photos/${photo.id}/comments`, { body, clientId });
+    unacknowledgedClientIds.current.delete(commentKey);
+    return comment;
+  }
+
   return useMutation({
-    mutationFn: ({ photo, body }) => api.post<PhotoComment>(`/photos/${photo.id}/comments`, { body }),
+    mutationFn: postComment,
     onSuccess: (_comment, { photo }) => refreshPhoto(photo.walkId, photo.id),
   });
 }

@@ -1,8 +1,9 @@
 import type { Page, Photo } from '@sidelight/contracts';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { api } from './client.ts';
+import { trimPagedQueries } from './pagedQuery.ts';
 import { removePhotoFromPages, upsertPhotoInPages } from './photoPages.ts';
-import { queryClient } from './queryClient.ts';
+import { invalidateQueries, queryClient } from './queryClient.ts';
 import { isAccessRefusal } from './requestError.ts';
 
 // An album can have dozens of loaded pages, so a change is written into the cached lists instead of refetching them.
@@ -46,23 +47,16 @@ export function removeCachedPhoto(walkId: string, photoId: string): Promise<void
 
 /** Brings one photo and its comments up to date wherever they are on screen. Never rejects. */
 export async function refreshPhoto(walkId: string, photoId: string): Promise<void> {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: getPhotoKey(photoId) }),
-    refreshListedPhoto(walkId, photoId),
-  ]);
+  await Promise.all([invalidateQueries(getPhotoKey(photoId)), refreshListedPhoto(walkId, photoId)]);
 }
 
 export function invalidateAlbumSummary(walkId: string): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: getAlbumSummaryKey(walkId) });
+  return invalidateQueries(getAlbumSummaryKey(walkId));
 }
 
 /** Keeps the first page of each list that no screen shows, so that opening it again takes one request. */
 export function trimInactivePhotoLists(): void {
-  queryClient.setQueriesData<PhotoListData>({ queryKey: PHOTO_LISTS_KEY, type: 'inactive' }, (data) =>
-    data && data.pages.length > 1
-      ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-      : undefined,
-  );
+  trimPagedQueries({ queryKey: PHOTO_LISTS_KEY, type: 'inactive' }, 1);
 }
 
 async function refreshListedPhoto(walkId: string, photoId: string): Promise<void> {
@@ -70,8 +64,8 @@ async function refreshListedPhoto(walkId: string, photoId: string): Promise<void
   try {
     await cachePhoto(await fetchPhoto(photoId));
   } catch (error) {
-    // After any other failure, the next connection refetches the lists.
     if (isAccessRefusal(error)) await removeCachedPhoto(walkId, photoId);
+    else void invalidateQueries(getPhotoListsKey(walkId));
   }
 }
 

@@ -2,11 +2,11 @@ import type { BlockedUserPage } from '@sidelight/contracts';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { api } from './client.ts';
 import { usePagedQuery, type PagedQuery } from './pagedQuery.ts';
-import { queryClient } from './queryClient.ts';
+import { invalidateQueries } from './queryClient.ts';
 
 /** A block changes walk lists, chats, albums and connections alike. */
 function invalidateAllQueries(): void {
-  void queryClient.invalidateQueries();
+  void invalidateQueries();
 }
 
 export function useBlockedUsers(): PagedQuery<BlockedUserPage> {

@@ -4,7 +4,7 @@ import { api } from './client.ts';
 import { getCachedMessages, setCachedReadPosition } from './messages.ts';
 import { hasUnreadMessageNotification, invalidateNotifications } from './notifications.ts';
 import { queryClient } from './queryClient.ts';
-import { getWalkKey, WALK_LISTS_KEY } from './walks.ts';
+import { getWalkKey, WALK_LISTS_KEY } from './walkKeys.ts';
 
 /** True for a message that counts as unread until the viewer's read position reaches it. */
 export function isIncomingMessage(message: Message, viewerId: string | undefined): boolean {

@@ -6,10 +6,9 @@ import type {
   PublishedWalkSummary,
   UserSummary,
 } from '@sidelight/contracts';
-import { useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from './client.ts';
-import { usePagedQuery, type PagedQuery } from './pagedQuery.ts';
-import { queryClient } from './queryClient.ts';
+import { trimPagedQueries, usePagedQuery, type PagedQuery } from './pagedQuery.ts';
 
 const CONNECTION_LISTS_KEY = ['connections', 'list'];
 const RETAINED_PAGE_COUNT = 3;
@@ -29,16 +28,8 @@ export function useConnections(sort: ConnectionSort, query: string): PagedQuery<
   });
 }
 
-/** A refetch requests every cached page in turn, which after a long scroll would be 100 requests on each visit. */
 export function trimConnectionLists(): void {
-  queryClient.setQueriesData<InfiniteData<ConnectionPage>>(
-    { queryKey: CONNECTION_LISTS_KEY },
-    (data) =>
-      data && {
-        pages: data.pages.slice(0, RETAINED_PAGE_COUNT),
-        pageParams: data.pageParams.slice(0, RETAINED_PAGE_COUNT),
-      },
-  );
+  trimPagedQueries({ queryKey: CONNECTION_LISTS_KEY }, RETAINED_PAGE_COUNT);
 }
 
 export function useConnection(userId: string): UseQueryResult<ConnectionDetail> {

@@ -2,12 +2,16 @@ import type { CurrentUser, UserUpdate } from '@sidelight/contracts';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { setCurrentUser } from '../stores/sessionStore.ts';
 import { api } from './client.ts';
-import { queryClient } from './queryClient.ts';
+import { invalidateQueries } from './queryClient.ts';
 
 /** Stores the changed user and refetches every query, since a name or avatar can appear in any of them. */
 export function applyUserChange(user: CurrentUser): void {
   setCurrentUser(user);
-  void queryClient.invalidateQueries();
+  void invalidateQueries();
+}
+
+export async function refreshCurrentUser(): Promise<void> {
+  setCurrentUser(await api.get<CurrentUser>('/me'));
 }
 
 export function useUpdateCurrentUser(): UseMutationResult<CurrentUser, Error, UserUpdate> {

@@ -11,8 +11,9 @@ import type { AppSocket } from '../services/socket.service.ts';
 import { useConnectivityStore } from '../stores/connectivityStore.ts';
 import { loadFixSnapshot } from '../stores/liveFixStore.ts';
 import { api, sendRequest } from './client.ts';
+import { getRecoveryIntervalMs } from './queryClient.ts';
 import { RequestError } from './requestError.ts';
-import { getWalkKey } from './walks.ts';
+import { getWalkKey } from './walkKeys.ts';
 
 /** Android ends the job that delivers a background position after 15 s. */
 const FIX_TIMEOUT_MS = 5 * SECOND_MS;
@@ -49,7 +50,7 @@ export function useFixSnapshot(walkId: string): UseQueryResult<null> {
       await loadFixSnapshot(walkId, async () => (await api.get<Page<LocationFix>>(getFixesPath(walkId))).items);
       return null;
     },
-    refetchInterval: isSocketUnreachable ? POLL_INTERVAL_MS : false,
+    refetchInterval: isSocketUnreachable ? POLL_INTERVAL_MS : getRecoveryIntervalMs,
     meta: { isTransient: true },
   });
 }

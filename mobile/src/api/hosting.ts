@@ -4,9 +4,10 @@ import type { PickedPhoto } from '../device/photos/photoAdapter.ts';
 import { api } from './client.ts';
 import { uploadCover } from './imageUpload.ts';
 import { usePagedQuery, type PagedQuery } from './pagedQuery.ts';
-import { queryClient } from './queryClient.ts';
+import { invalidateQueries, queryClient } from './queryClient.ts';
 import { getErrorMessage, RequestError } from './requestError.ts';
-import { getWalkKey, invalidateWalk, WALK_LISTS_KEY } from './walks.ts';
+import { getWalkKey, WALK_LISTS_KEY } from './walkKeys.ts';
+import { invalidateWalk } from './walks.ts';
 
 /** A new cover, null to remove the cover, or undefined to keep it. */
 export type CoverChange = PickedPhoto | null | undefined;
@@ -61,7 +62,7 @@ export function useCancelWalk(walkId: string): UseMutationResult<Walk, Error, { 
 export function useDeleteDraft(walkId: string): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: () => api.delete(`/walks/${walkId}`),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: WALK_LISTS_KEY }),
+    onSuccess: () => invalidateQueries(WALK_LISTS_KEY),
   });
 }
 
@@ -72,7 +73,7 @@ export async function hostWalkAgain(walkId: string): Promise<Walk> {
 
 function cacheWalk(walk: Walk): Walk {
   queryClient.setQueryData(getWalkKey(walk.id), walk);
-  void queryClient.invalidateQueries({ queryKey: WALK_LISTS_KEY });
+  void invalidateQueries(WALK_LISTS_KEY);
   return walk;
 }
 

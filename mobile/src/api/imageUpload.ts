@@ -1,22 +1,15 @@
-import { MINUTE_MS, SECOND_MS, type CurrentUser } from '@sidelight/contracts';
+import type { CurrentUser } from '@sidelight/contracts';
 import { getDevice } from '../device/device.ts';
 import type { PickedPhoto, UploadBody } from '../device/photos/photoAdapter.ts';
 import { getSessionToken } from '../stores/sessionStore.ts';
-import { showErrorToast } from '../stores/toastStore.ts';
-import { sendRequest } from './client.ts';
+import { showFailureToast } from '../stores/toastStore.ts';
 import { applyUserChange } from './currentUser.ts';
 import { RequestError } from './requestError.ts';
+import { sendUploadRequest, type UploadControls } from './uploadRequest.ts';
 import { invalidateWalk } from './walks.ts';
 
-/** On Android the timeout covers the whole transfer. */
-const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
-const MAX_ATTEMPT_COUNT = 6;
-
-interface UploadOptions {
+interface UploadOptions extends UploadControls {
   fields?: Record<string, string>;
-  /** `progress` is 0 to 1. */
-  onProgress?: (progress: number) => void;
-  signal?: AbortSignal;
 }
 
 /** Never rejects: resolves with no photos when the user cancels, or after a toast when the picker fails. */
@@ -25,7 +18,7 @@ export async function pickImages(maxCount: number): Promise<PickedPhoto[]> {
     return await getDevice().photos.pickPhotos(maxCount);
   } catch {
     const message = 'We couldn’t open that selection. If a photo is in the cloud, check your connection.';
-    showErrorToast(new RequestError(null, { code: 'PHOTO_UNREADABLE', message }));
+    showFailureToast({ message });
     return [];
   }
 }
@@ -34,33 +27,14 @@ export async function pickImage(): Promise<PickedPhoto | null> {
   return (await pickImages(1)).at(0) ?? null;
 }
 
-/** Resizes and posts the photo. A 429 response is retried after its `Retry-After`. Rejects with a `RequestError`. */
+/** Resizes and posts the photo. Rejects with a `RequestError`. */
 export async function uploadImage<Body>(url: string, photo: PickedPhoto, options: UploadOptions = {}): Promise<Body> {
-  const { fields = {}, onProgress, signal } = options;
+  const { fields = {}, ...controls } = options;
   // Read once, so that a retry is never sent with the token of a user who signed in meanwhile.
   const token = getSessionToken();
   const body = await createUploadBody(photo);
   for (const [name, value] of Object.entries(fields)) body.data.append(name, value);
-
-  for (let attemptCount = 1; ; attemptCount += 1) {
-    try {
-      return await sendRequest<Body>(
-        {
-          ...body,
-          method: 'POST',
-          url,
-          signal,
-          timeout: UPLOAD_TIMEOUT_MS,
-          onUploadProgress: ({ progress = 0 }) => onProgress?.(Math.min(progress, 1)),
-        },
-        token,
-      );
-    } catch (error) {
-      const isServerBusy = error instanceof RequestError && error.status === 429;
-      if (!isServerBusy || attemptCount === MAX_ATTEMPT_COUNT) throw error;
-      await new Promise<void>((resolve) => setTimeout(resolve, Math.max(error.retryAfterS, 1) * SECOND_MS));
-    }
-  }
+  return sendUploadRequest({ ...controls, url, body, token });
 }
 
 export async function uploadCover(walkId: string, photo: PickedPhoto): Promise<void> {

@@ -1,7 +1,8 @@
 import type { InvitableWalk, Page, WalkInvitations } from '@sidelight/contracts';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { api } from './client.ts';
-import { getWalkKey, invalidateWalk, WALK_LISTS_KEY } from './walks.ts';
+import { getWalkKey, WALK_LISTS_KEY } from './walkKeys.ts';
+import { invalidateWalk } from './walks.ts';
 
 export function useWalkInvitations(walkId: string): UseQueryResult<WalkInvitations> {
   return useQuery({

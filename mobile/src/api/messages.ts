@@ -36,7 +36,7 @@ function mergeMessages(messages: Message[], additionalMessages: Message[]): Mess
 }
 
 /** The lower bound that covers every cached message and at least one page; undefined when nothing is cached. */
-function getCatchUpSequenceNumber(cachedMessages: Message[]): number | undefined {
+function getRefetchLowerBound(cachedMessages: Message[]): number | undefined {
   const oldestMessage = cachedMessages.at(-1);
   if (!oldestMessage) return undefined;
   return Math.max(0, Math.min(oldestMessage.sequenceNumber - 1, cachedMessages[0].sequenceNumber - MESSAGE_PAGE_SIZE));
@@ -45,12 +45,14 @@ function getCatchUpSequenceNumber(cachedMessages: Message[]): number | undefined
 /** Refetches the cached range together with the missed messages, because removals and blocks can be missed too. */
 async function fetchMessageHistory(walkId: string): Promise<MessageHistory> {
   const previousMessages = getCachedMessages(walkId);
-  const afterSequenceNumber = getCatchUpSequenceNumber(previousMessages);
+  const afterSequenceNumber = getRefetchLowerBound(previousMessages);
   const page = await fetchMessagePage(walkId, { afterSequenceNumber });
 
   // A message that the socket delivered during the request can be newer than the response.
-  const previousNewest = previousMessages.at(0)?.sequenceNumber ?? 0;
-  const concurrentMessages = getCachedMessages(walkId).filter(({ sequenceNumber }) => sequenceNumber > previousNewest);
+  const previousSequenceNumber = previousMessages.at(0)?.sequenceNumber ?? 0;
+  const concurrentMessages = getCachedMessages(walkId).filter(
+    ({ sequenceNumber }) => sequenceNumber > previousSequenceNumber,
+  );
   return {
     messages: mergeMessages(page.items, concurrentMessages),
     hasOlderMessages: page.nextCursor !== null || (afterSequenceNumber ?? 0) > 0,

@@ -2,7 +2,7 @@ import type { NotificationPage, PushToken } from '@sidelight/contracts';
 import { useMutation, type InfiniteData, type QueryKey, type UseMutationResult } from '@tanstack/react-query';
 import { api } from './client.ts';
 import { getPagedItems, usePagedQuery, type PagedQuery } from './pagedQuery.ts';
-import { queryClient } from './queryClient.ts';
+import { invalidateQueries, queryClient } from './queryClient.ts';
 
 const NOTIFICATIONS_KEY: QueryKey = ['notifications'];
 
@@ -15,7 +15,7 @@ export function getUnreadNotificationCount(query: PagedQuery<NotificationPage>):
 }
 
 export function invalidateNotifications(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY });
+  return invalidateQueries(NOTIFICATIONS_KEY);
 }
 
 export function hasUnreadMessageNotification(walkId: string): boolean {

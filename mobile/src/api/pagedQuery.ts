@@ -3,6 +3,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
+  type QueryFilters,
   type QueryKey,
   type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
@@ -48,6 +49,14 @@ export function fetchPagedQuery<PageBody extends Page<unknown>>(
   pageCount?: number,
 ): Promise<InfiniteData<PageBody>> {
   return queryClient.fetchInfiniteQuery({ ...toInfiniteQueryOptions<PageBody>(options), pages: pageCount });
+}
+
+/** A refetch requests every cached page in turn, which after a long scroll would be dozens of requests. */
+export function trimPagedQueries(filters: QueryFilters, maxPageCount: number): void {
+  queryClient.setQueriesData<InfiniteData<unknown>>(filters, (data) => {
+    if (!data || data.pages.length <= maxPageCount) return undefined;
+    return { pages: data.pages.slice(0, maxPageCount), pageParams: data.pageParams.slice(0, maxPageCount) };
+  });
 }
 
 export function getPagedItems<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {

@@ -2,6 +2,7 @@ import type { Attendee, HostDecision, Page, Participation } from '@sidelight/con
 import {
   useMutation,
   useQuery,
+  type FetchQueryOptions,
   type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
@@ -9,7 +10,8 @@ import {
 import { api } from './client.ts';
 import { queryClient } from './queryClient.ts';
 import { isRefusal } from './requestError.ts';
-import { getWalkKey, invalidateWalk } from './walks.ts';
+import { getWalkKey } from './walkKeys.ts';
+import { invalidateWalk } from './walks.ts';
 
 function getAttendeesKey(walkId: string): QueryKey {
   return [...getWalkKey(walkId), 'attendees'];
@@ -19,6 +21,10 @@ function getAttendeesKey(walkId: string): QueryKey {
 async function fetchAttendees(walkId: string, cursor?: string): Promise<Attendee[]> {
   const { items, nextCursor } = await api.get<Page<Attendee>>(`/walks/${walkId}/participations`, { cursor });
   return nextCursor === null ? items : [...items, ...(await fetchAttendees(walkId, nextCursor))];
+}
+
+function getAttendeesQuery(walkId: string): FetchQueryOptions<Attendee[]> {
+  return { queryKey: getAttendeesKey(walkId), queryFn: () => fetchAttendees(walkId) };
 }
 
 /** A refusal means that the screen was out of date. After any other failure a refetch would only delay the error. */
@@ -33,11 +39,11 @@ function storeParticipation(participation: Participation): void {
 }
 
 export function useAttendees(walkId: string): UseQueryResult<Attendee[]> {
-  return useQuery({ queryKey: getAttendeesKey(walkId), queryFn: () => fetchAttendees(walkId) });
+  return useQuery(getAttendeesQuery(walkId));
 }
 
 export function prefetchAttendees(walkId: string): Promise<void> {
-  return queryClient.prefetchQuery({ queryKey: getAttendeesKey(walkId), queryFn: () => fetchAttendees(walkId) });
+  return queryClient.prefetchQuery(getAttendeesQuery(walkId));
 }
 
 /** `onSuccess` runs even when the new state has already unmounted the caller. */

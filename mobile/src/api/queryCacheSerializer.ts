@@ -1,6 +1,7 @@
 import { isWalkActive, isWalkMember, type Walk } from '@sidelight/contracts';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { getServerTime } from '../utils/serverClock.ts';
+import { isWalkKey, isWalkListKey } from './walkKeys.ts';
 
 type CachedQuery = PersistedClient['clientState']['queries'][number];
 
@@ -9,11 +10,11 @@ const MAX_CACHE_LENGTH = 650_000;
 
 /** Active walks on which the user has a spot come first, then the walk lists, then everything else. */
 function getPriority({ queryKey, state }: CachedQuery): number {
-  if (queryKey[0] === 'walk' && queryKey.length === 2) {
+  if (isWalkKey(queryKey)) {
     const walk = state.data as Walk;
     return isWalkMember(walk) && isWalkActive(walk, getServerTime()) ? 2 : 0;
   }
-  return queryKey[0] === 'walkLists' ? 1 : 0;
+  return isWalkListKey(queryKey) ? 1 : 0;
 }
 
 /** Serializes the queries that fit in `MAX_CACHE_LENGTH`, by priority and then by recency. */

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { SECOND_MS } from '@sidelight/contracts';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, onlineManager, QueryClient, type QueryKey, type QueryState } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { showErrorToast } from '../stores/toastStore.ts';
 import { serializeQueryCache } from './queryCacheSerializer.ts';
@@ -17,6 +18,17 @@ declare module '@tanstack/react-query' {
 
 /** Change this when a cached response changes its shape. */
 const CACHE_FORMAT_VERSION = '1';
+const RECOVERY_INTERVAL_MS = 5 * SECOND_MS;
+
+/**
+ * Repeats a failed refetch while its outdated result is on screen, since no reconnection may follow. It reads
+ * `fetchFailureReason` because `setQueryData`, as for a new chat message, resets `error`.
+ */
+export function getRecoveryIntervalMs({ state }: { state: QueryState }): number | false {
+  const { data, fetchFailureReason } = state;
+  const hasRefetchFailed = data !== undefined && fetchFailureReason !== null && !isRefusal(fetchFailureReason);
+  return hasRefetchFailed && onlineManager.isOnline() ? RECOVERY_INTERVAL_MS : false;
+}
 
 export const queryClient = new QueryClient({
   // `networkMode: 'always'` makes an offline request fail visibly instead of pausing.
@@ -24,6 +36,7 @@ export const queryClient = new QueryClient({
     queries: {
       networkMode: 'always',
       refetchOnReconnect: true,
+      refetchInterval: getRecoveryIntervalMs,
       gcTime: Infinity,
       retry: (failureCount, error) => failureCount < 1 && !isRefusal(error),
     },
@@ -46,6 +59,18 @@ export const persistOptions: PersistQueryClientProviderProps['persistOptions'] =
       state.data !== undefined && !isRefusal(state.error) && !meta?.isTransient,
   },
 };
+
+/** Marks the queries under `queryKey`, or all queries, as stale, and refetches those on screen. */
+export async function invalidateQueries(queryKey?: QueryKey): Promise<void> {
+  // TanStack Query does not restart a query's first request, although its response may predate the change.
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching', predicate: ({ state }) => state.data === undefined });
+  await queryClient.invalidateQueries({ queryKey });
+
+  const loadedQueries = loadingQueries.filter(({ state }) => state.data !== undefined);
+  await queryClient.invalidateQueries({ predicate: (query) => loadedQueries.includes(query) });
+}
 
 export async function clearQueryCache(): Promise<void> {
   queryClient.clear();

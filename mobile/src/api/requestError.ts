@@ -46,3 +46,6 @@ export function hasErrorCode(error: unknown, ...codes: string[]): error is Reque
 export function getErrorMessage(error: unknown): string {
   return error instanceof RequestError ? error.message : 'That didn’t work. Try again.';
 }
+
+/** For a background call whose failure the user cannot act on. */
+export function ignoreError(): void {}

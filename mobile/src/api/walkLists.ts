@@ -1,7 +1,7 @@
 import type { MyWalkPage, MyWalkSection, NearbyWalkPage, Point, SearchRadiusKm } from '@sidelight/contracts';
 import { usePagedQuery, type PagedQuery, type PagedQueryOptions } from './pagedQuery.ts';
 import { queryClient } from './queryClient.ts';
-import { WALK_LISTS_KEY } from './walks.ts';
+import { WALK_LISTS_KEY } from './walkKeys.ts';
 
 const NEARBY_WALKS_KEY = [...WALK_LISTS_KEY, 'nearby'];
 

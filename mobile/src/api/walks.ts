@@ -1,27 +1,17 @@
 import type { Walk } from '@sidelight/contracts';
-import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type FetchQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { api } from './client.ts';
-import { queryClient } from './queryClient.ts';
+import { invalidateQueries } from './queryClient.ts';
+import { getWalkKey, WALK_LISTS_KEY } from './walkKeys.ts';
 
-/** Prefix of the key of every query that lists walks. */
-export const WALK_LISTS_KEY: QueryKey = ['walkLists'];
-
-/** The walk's own key, and the prefix of queries that change with the walk, such as its participations. */
-export function getWalkKey(walkId: string): QueryKey {
-  return ['walk', walkId];
-}
-
-export function fetchWalk(walkId: string): Promise<Walk> {
-  return api.get(`/walks/${walkId}`);
+export function getWalkQuery(walkId: string): FetchQueryOptions<Walk> {
+  return { queryKey: getWalkKey(walkId), queryFn: () => api.get<Walk>(`/walks/${walkId}`) };
 }
 
 export function useWalk(walkId: string): UseQueryResult<Walk> {
-  return useQuery({ queryKey: getWalkKey(walkId), queryFn: () => fetchWalk(walkId) });
+  return useQuery(getWalkQuery(walkId));
 }
 
 export async function invalidateWalk(walkId: string): Promise<void> {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: getWalkKey(walkId) }),
-    queryClient.invalidateQueries({ queryKey: WALK_LISTS_KEY }),
-  ]);
+  await Promise.all([invalidateQueries(getWalkKey(walkId)), invalidateQueries(WALK_LISTS_KEY)]);
 }

@@ -1,42 +1,39 @@
 import { Image } from 'expo-image';
 import { isDeletingPhoto } from '../api/album.ts';
-import { invalidateAlbumSummary, refreshPhoto } from '../api/albumCache.ts';
-import { invalidateWalk } from '../api/walks.ts';
+import { refreshPhoto } from '../api/albumCache.ts';
+import { pickImages } from '../api/imageUpload.ts';
+import { getDevice } from '../device/device.ts';
+import type { PickedPhoto } from '../device/photos/photoAdapter.ts';
+import { enqueueUploads, useUploadStore } from '../stores/uploadStore.ts';
 import type { FeatureService } from './featureService.ts';
-import { deleteStoredUploads, startUploadPersistence } from './uploadPersistence.service.ts';
 import { startUploadQueue } from './uploadQueue.service.ts';
-
-/** A whole group can upload at once, so a walk's counts are refetched at most this often. */
-const COUNT_REFRESH_INTERVAL_MS = 2000;
 
 export const albumService: FeatureService = {
   start(socket) {
-    const refreshTimersByWalkId = new Map<string, ReturnType<typeof setTimeout>>();
-
-    function refreshCounts(walkId: string): void {
-      refreshTimersByWalkId.delete(walkId);
-      void invalidateAlbumSummary(walkId);
-      void invalidateWalk(walkId);
-    }
-
     socket.on('album:changed', ({ walkId, photoId }) => {
       // The event for the user's own deletion precedes its response, and would make Photo View report a missing photo.
       if (!isDeletingPhoto(photoId)) void refreshPhoto(walkId, photoId);
-      if (refreshTimersByWalkId.has(walkId)) return;
-      const timer = setTimeout(() => refreshCounts(walkId), COUNT_REFRESH_INTERVAL_MS);
-      refreshTimersByWalkId.set(walkId, timer);
     });
 
-    const stopUploadQueue = startUploadQueue();
-    const stopUploadPersistence = startUploadPersistence();
-    return () => {
-      refreshTimersByWalkId.forEach((timer) => clearTimeout(timer));
-      stopUploadQueue();
-      stopUploadPersistence();
-    };
+    if (useUploadStore.getState().pickerWalkId) void getDevice().photos.recoverSelection().then(enqueueSelection);
+    return startUploadQueue();
   },
 
   async clearUserData() {
-    await Promise.all([deleteStoredUploads(), Image.clearMemoryCache(), Image.clearDiskCache()]);
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 };
+
+export async function pickAlbumPhotos(walkId: string, maxCount: number): Promise<void> {
+  // Awaited, so that `pickerWalkId` is in storage before the picker opens.
+  await useUploadStore.setState({ pickerWalkId: walkId });
+  enqueueSelection(await pickImages(maxCount));
+}
+
+/** Discards the photos if the session ended while the picker was open. */
+function enqueueSelection(photos: PickedPhoto[]): void {
+  const { pickerWalkId } = useUploadStore.getState();
+  if (!pickerWalkId) return;
+  useUploadStore.setState({ pickerWalkId: null });
+  enqueueUploads(pickerWalkId, photos);
+}

@@ -21,7 +21,8 @@ export function startApp(device: Device): () => void {
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
     // A launch in the background can precede the first unlock, when the keychain is unreadable.
-    if (state === 'active' && !useSessionStore.getState().session) void restoreSession();
+    const { session, isRestoring } = useSessionStore.getState();
+    if (state === 'active' && !session && !isRestoring) void restoreSession();
   });
 
   return () => {

@@ -4,6 +4,6 @@ import type { AppSocket } from './socket.service.ts';
 export interface FeatureService {
   /** `socket` has not connected yet, and its listeners are removed with it. Returns a function that stops the service. */
   start: (socket: AppSocket) => (() => void) | void;
-  /** Deletes everything that the feature keeps for the user, in memory and on the phone. Needs no network. */
+  /** Deletes what the feature keeps for the user outside the query cache and the user stores. Needs no network. */
   clearUserData?: () => Promise<void> | void;
 }

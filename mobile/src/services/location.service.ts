@@ -3,18 +3,12 @@ import { focusManager, QueryObserver, type QueryObserverResult } from '@tanstack
 import { emitFix, postFix } from '../api/fixes.ts';
 import { queryClient } from '../api/queryClient.ts';
 import { isAccessRefusal } from '../api/requestError.ts';
-import { fetchWalk, getWalkKey } from '../api/walks.ts';
+import { getWalkQuery } from '../api/walks.ts';
 import { getDevice } from '../device/device.ts';
 import { canReadPosition } from '../device/location/locationAdapter.ts';
 import { applyLocationUpdate, clearLiveFixes } from '../stores/liveFixStore.ts';
-import { refreshLocationAccess, useLocationAccessStore } from '../stores/locationAccessStore.ts';
-import {
-  deleteSharingState,
-  loadSharingState,
-  unloadSharingState,
-  useSharingStore,
-  type Share,
-} from '../stores/sharingStore.ts';
+import { useLocationAccessStore } from '../stores/locationAccessStore.ts';
+import { useSharingStore, type Share } from '../stores/sharingStore.ts';
 import { getServerTime } from '../utils/serverClock.ts';
 import type { FeatureService } from './featureService.ts';
 import {
@@ -62,19 +56,15 @@ export const locationService: FeatureService = {
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
       stopForegroundSharing?.();
       resetFixThrottle();
-      unloadSharingState();
       clearLiveFixes();
       useLocationAccessStore.setState({ access: undefined });
     };
   },
 
-  async clearUserData() {
-    await Promise.all([deleteSharingState(), getDevice().location.stopBackgroundUpdates()]);
-  },
+  clearUserData: () => getDevice().location.stopBackgroundUpdates(),
 };
 
 async function resumeSharing(): Promise<void> {
-  await Promise.all([refreshLocationAccess(), loadSharingState()]);
   const { share } = useSharingStore.getState();
   await (share && hasShareEnded(share) ? stopSharing() : synchronizeBackgroundUpdates());
 }
@@ -91,10 +81,9 @@ function startForegroundSharing(share: Share, socket: AppSocket): () => void {
     ? getDevice().location.watchPosition((position) => void sharePosition(position, sendFix))
     : undefined;
   const deadlineTimer = setInterval(() => hasShareEnded(share) && void stopSharing(), SECOND_MS);
-  const unsubscribeFromWalk = new QueryObserver(queryClient, {
-    queryKey: getWalkKey(share.walkId),
-    queryFn: () => fetchWalk(share.walkId),
-  }).subscribe((result) => void applyWalkChange(share, result));
+  const unsubscribeFromWalk = new QueryObserver(queryClient, getWalkQuery(share.walkId)).subscribe(
+    (result) => void applyWalkChange(share, result),
+  );
 
   return () => {
     stopWatching?.();
@@ -109,6 +98,7 @@ async function applyWalkChange(share: Share, result: QueryObserverResult<Walk>):
   if (isAccessRefusal(error)) return stopSharing();
   if (error || !walk || walk.status === 'draft') return;
   if (!isWalkMember(walk) || !isSharingWindowOpen(walk, getServerTime())) return stopSharing();
-  if (walk.endAt !== share.endAt || walk.title !== share.walkTitle)
+  if (walk.endAt !== share.endAt || walk.title !== share.walkTitle) {
     await startSharing(walk, share.isBackgroundRequested);
+  }
 }

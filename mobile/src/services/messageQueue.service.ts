@@ -1,4 +1,4 @@
-import type { MessageAcknowledgement } from '@sidelight/contracts';
+import { SECOND_MS, type MessageAcknowledgement } from '@sidelight/contracts';
 import { addCachedMessage } from '../api/messages.ts';
 import { openScreen } from '../navigation/externalNavigation.ts';
 import { isChatOpen } from '../navigation/isChatOpen.ts';
@@ -8,76 +8,49 @@ import {
   usePendingMessageStore,
   type PendingMessage,
 } from '../stores/pendingMessageStore.ts';
-import { showToast } from '../stores/toastStore.ts';
+import { showFailureToast } from '../stores/toastStore.ts';
+import { waitForDelay } from '../utils/delay.ts';
 import { playErrorHaptic } from '../utils/haptics.ts';
+import { createQueueProcessor } from './queueProcessor.ts';
 import type { AppSocket } from './socket.service.ts';
 
-const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
-const RETRY_DELAY_MS = 3000;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 10 * SECOND_MS;
+const RETRY_DELAY_MS = 3 * SECOND_MS;
 const TRANSIENT_ERROR_CODES = ['RATE_LIMITED', 'INTERNAL_ERROR'];
 
 /** Sends the pending messages one at a time whenever `socket` is connected. Returns a function that stops sending. */
 export function startMessageQueue(socket: AppSocket): () => void {
-  let isSending = false;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-
-  async function sendNextMessage(): Promise<void> {
-    const message = usePendingMessageStore.getState().queue.find(({ errorMessage }) => errorMessage === null);
-    if (!message || isSending || !socket.connected) return;
-
-    clearTimeout(retryTimer);
-    isSending = true;
-    const isSettled = await sendPendingMessage(socket, message);
-    isSending = false;
-
-    if (isSettled) return sendNextMessage();
-    if (socket.connected) retryTimer = setTimeout(flushQueue, RETRY_DELAY_MS);
+  function getNextMessage(): PendingMessage | undefined {
+    if (!socket.connected) return undefined;
+    return usePendingMessageStore.getState().queue.find(({ errorMessage }) => errorMessage === null);
   }
 
-  function flushQueue(): void {
-    void sendNextMessage();
-  }
-
-  socket.on('connect', flushQueue);
-  const unsubscribeFromQueue = usePendingMessageStore.subscribe(flushQueue);
-  return () => {
-    unsubscribeFromQueue();
-    clearTimeout(retryTimer);
-  };
+  const processQueue = createQueueProcessor(getNextMessage, (message) => sendPendingMessage(socket, message));
+  socket.on('connect', processQueue);
+  return usePendingMessageStore.subscribe(processQueue);
 }
 
-/** Returns whether the server saved or finally refused the message. Otherwise resending it is safe, by its `clientId`. */
-async function sendPendingMessage(socket: AppSocket, { walkId, clientId, body }: PendingMessage): Promise<boolean> {
-  // Rejects on a timeout and on a disconnection.
-  const result = await socket
+/** The message stays first in the queue unless the server saves or finally refuses it. */
+async function sendPendingMessage(socket: AppSocket, { walkId, clientId, body }: PendingMessage): Promise<void> {
+  // Null after a timeout or a disconnection. Sending the message again is safe, by its `clientId`.
+  const result = (await socket
     .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
     .emitWithAck('chat:send', { walkId, clientId, body })
-    .then(
-      (acknowledgement: MessageAcknowledgement) => acknowledgement,
-      () => null,
-    );
-  if (!result) return false;
+    .catch(() => null)) as MessageAcknowledgement | null;
+  if (!result) return;
 
-  if ('error' in result) {
-    if (TRANSIENT_ERROR_CODES.includes(result.error.code)) return false;
+  if (!('error' in result)) {
+    addCachedMessage(result);
+    dequeueMessage(clientId);
+  } else if (TRANSIENT_ERROR_CODES.includes(result.error.code)) {
+    await waitForDelay(RETRY_DELAY_MS);
+  } else {
     setPendingMessageError(clientId, result.error.message);
-    announceRefusal(walkId, result.error.message);
-    return true;
+    reportRefusal(walkId, result.error.message);
   }
-
-  addCachedMessage(result);
-  dequeueMessage(clientId);
-  return true;
 }
 
-function announceRefusal(walkId: string, errorMessage: string): void {
-  playErrorHaptic();
-  if (isChatOpen(walkId)) return;
-  showToast({
-    icon: 'alert-circle',
-    iconColor: 'danger',
-    title: 'Your message wasn’t sent',
-    message: errorMessage,
-    onPress: () => openScreen('Chat', { walkId }),
-  });
+function reportRefusal(walkId: string, message: string): void {
+  if (isChatOpen(walkId)) return playErrorHaptic();
+  showFailureToast({ title: 'Your message wasn’t sent', message, onPress: () => openScreen('Chat', { walkId }) });
 }

@@ -6,6 +6,7 @@ import {
   registerPushToken,
   unregisterPushToken,
 } from '../api/notifications.ts';
+import { ignoreError } from '../api/requestError.ts';
 import { getDevice } from '../device/device.ts';
 import { openScreen } from '../navigation/externalNavigation.ts';
 import { isChatOpen } from '../navigation/isChatOpen.ts';
@@ -93,6 +94,3 @@ function claimPresentation(notification: NotificationReference): boolean {
 function isShownInOpenChat({ kind, walkId }: NotificationReference): boolean {
   return kind === 'host_message' && isChatOpen(walkId);
 }
-
-/** For background calls whose failure the user cannot act on; the next connection or tap repeats them. */
-function ignoreError(): void {}

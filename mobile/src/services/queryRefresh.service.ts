@@ -1,20 +1,29 @@
-import type { CurrentUser } from '@sidelight/contracts';
-import { api } from '../api/client.ts';
-import { queryClient } from '../api/queryClient.ts';
+import { invalidateAlbumSummary } from '../api/albumCache.ts';
+import { refreshCurrentUser } from '../api/currentUser.ts';
+import { invalidateQueries } from '../api/queryClient.ts';
+import { ignoreError } from '../api/requestError.ts';
 import { invalidateWalk } from '../api/walks.ts';
-import { setCurrentUser } from '../stores/sessionStore.ts';
 import type { FeatureService } from './featureService.ts';
+import { createWalkRefreshThrottle } from './walkRefreshThrottle.ts';
 
 export const queryRefreshService: FeatureService = {
   start(socket) {
-    socket.on('walk:changed', ({ walkId }) => void invalidateWalk(walkId));
-    socket.on('user:deleted', () => void queryClient.invalidateQueries());
+    const { requestRefresh, cancelRefreshes } = createWalkRefreshThrottle((walkId) => {
+      void invalidateWalk(walkId);
+      void invalidateAlbumSummary(walkId);
+    });
+    socket.on('walk:changed', requestRefresh);
+    // These two change the walk's photo count and unread count.
+    socket.on('album:changed', requestRefresh);
+    socket.on('chat:removed', requestRefresh);
+    socket.on('user:deleted', () => void invalidateQueries());
 
     // Events sent while the socket was disconnected are lost, so each connection refetches what is on screen.
     socket.on('connect', () => {
-      void queryClient.invalidateQueries();
-      // After a failure the stored user stays until the next connection.
-      api.get<CurrentUser>('/me').then(setCurrentUser, () => undefined);
+      void invalidateQueries();
+      refreshCurrentUser().catch(ignoreError);
     });
+
+    return cancelRefreshes;
   },
 };

@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { CurrentUser, SignInResult } from '@sidelight/contracts';
 import { sendRequest } from '../api/client.ts';
 import { clearQueryCache } from '../api/queryClient.ts';
+import { ignoreError } from '../api/requestError.ts';
 import { getDevice } from '../device/device.ts';
 import { getSessionToken, useSessionStore } from '../stores/sessionStore.ts';
+import { clearUserStores, loadUserStores } from '../stores/userStores.ts';
 import { albumService } from './album.service.ts';
 import { chatService } from './chat.service.ts';
 import { locationService } from './location.service.ts';
@@ -28,7 +30,9 @@ const FEATURE_SERVICES: FeatureService[] = [
 
 /** Restores the stored session, and runs the socket and the feature services whenever there is a session. */
 export function startSessionLifecycle(): () => void {
-  let stopFeatureServices: (() => void) | undefined;
+  // A session exists already if the previous lifecycle was stopped while it was restoring one.
+  const initialToken = getSessionToken();
+  let stopFeatureServices = initialToken ? startFeatureServices(initialToken) : undefined;
 
   const unsubscribe = useSessionStore.subscribe(({ session }, { session: previousSession }) => {
     if (session) void AsyncStorage.setItem(USER_STORAGE_KEY, JSON.stringify(session.user));
@@ -50,12 +54,14 @@ export function startSessionLifecycle(): () => void {
 export async function restoreSession(): Promise<void> {
   // A failed read leaves the stored data intact for the next attempt.
   const storedSession = await readStoredSession().catch(() => null);
+  if (storedSession) await loadUserStores();
   useSessionStore.setState(({ session }) => ({ isRestoring: false, session: session ?? storedSession }));
 }
 
 export async function beginSession(session: SignInResult): Promise<void> {
   // The previous user's data is still there if their token was lost without a sign-out.
   await clearUserData();
+  await loadUserStores();
   await getDevice().tokenStorage.writeToken(session.token);
   useSessionStore.setState({ session });
 }
@@ -64,7 +70,7 @@ export async function beginSession(session: SignInResult): Promise<void> {
 export async function signOut(): Promise<void> {
   const token = getSessionToken();
   useSessionStore.setState({ session: null });
-  await sendRequest({ method: 'DELETE', url: '/auth/session' }, token).catch(() => undefined);
+  await sendRequest({ method: 'DELETE', url: '/auth/session' }, token).catch(ignoreError);
 }
 
 // The iOS keychain survives a reinstall while AsyncStorage does not, so a session needs both parts.
@@ -76,8 +82,9 @@ async function readStoredSession(): Promise<SignInResult | null> {
   return token && userJson ? { token, user: JSON.parse(userJson) as CurrentUser } : null;
 }
 
-// `allSettled`, so that one failing step does not leave the data of the others behind.
 async function clearUserData(): Promise<void> {
+  clearUserStores();
+  // `allSettled`, so that one failing step does not leave the data of the others behind.
   await Promise.allSettled([
     getDevice().tokenStorage.deleteToken(),
     AsyncStorage.removeItem(USER_STORAGE_KEY),

@@ -1,11 +1,11 @@
-import type { ApiErrorBody, ClientEvents, ServerEvents } from '@sidelight/contracts';
+import { SECOND_MS, type ApiErrorBody, type ClientEvents, type ServerEvents } from '@sidelight/contracts';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
 import { getDevice } from '../device/device.ts';
 import { useConnectivityStore } from '../stores/connectivityStore.ts';
 import { expireSession } from '../stores/sessionStore.ts';
 
-const MANUAL_RECONNECT_DELAY_MS = 3000;
+const MANUAL_RECONNECT_DELAY_MS = 3 * SECOND_MS;
 
 export type AppSocket = Socket<ServerEvents, ClientEvents>;
 

@@ -3,7 +3,7 @@ import { cachePhoto, invalidateAlbumSummary } from '../api/albumCache.ts';
 import { uploadImage } from '../api/imageUpload.ts';
 import { getErrorMessage } from '../api/requestError.ts';
 import { openScreen } from '../navigation/externalNavigation.ts';
-import { showToast } from '../stores/toastStore.ts';
+import { showFailureToast } from '../stores/toastStore.ts';
 import {
   hasUploadFailed,
   removeUpload,
@@ -12,24 +12,20 @@ import {
   useUploadStore,
   type PhotoUpload,
 } from '../stores/uploadStore.ts';
-import { playErrorHaptic } from '../utils/haptics.ts';
+import { createQueueProcessor } from './queueProcessor.ts';
 
 /** Sends the store's uploads one at a time, whichever screen is open. Returns a function that aborts and stops. */
 export function startUploadQueue(): () => void {
   const abortController = new AbortController();
-  let isSending = false;
+  const { signal } = abortController;
 
-  async function sendNextUpload(): Promise<void> {
-    const upload = useUploadStore.getState().uploads.find((item) => !hasUploadFailed(item));
-    if (!upload || isSending || abortController.signal.aborted) return;
-
-    isSending = true;
-    await sendUpload(upload, abortController.signal);
-    isSending = false;
-    await sendNextUpload();
+  function getNextUpload(): PhotoUpload | undefined {
+    return signal.aborted ? undefined : useUploadStore.getState().uploads.find((upload) => !hasUploadFailed(upload));
   }
 
-  const unsubscribe = useUploadStore.subscribe(() => void sendNextUpload());
+  const processQueue = createQueueProcessor(getNextUpload, (upload) => sendUpload(upload, signal));
+  const unsubscribe = useUploadStore.subscribe(processQueue);
+  processQueue();
   return () => {
     unsubscribe();
     abortController.abort();
@@ -62,10 +58,7 @@ function reportFailure(upload: PhotoUpload, message: string): void {
     .getState()
     .uploads.filter((item) => item.walkId === walkId && hasUploadFailed(item));
 
-  playErrorHaptic();
-  showToast({
-    icon: 'alert-circle',
-    iconColor: 'danger',
+  showFailureToast({
     title: `${formatCount(failedUploads.length, 'photo')} didn’t upload`,
     message,
     onPress: () => openScreen('Album', { walkId }),

@@ -1,15 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createPersistedStore } from './persistedStore.ts';
 
-/** The unsent text of each chat's composer. `chatService` loads it. */
-export const useChatDraftStore = create<{ draftsByWalkId: Record<string, string | undefined> }>()(
-  persist(() => ({ draftsByWalkId: {} }), {
-    name: 'chatDrafts',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
-);
+interface ChatDraftState {
+  /** The unsent text of each chat's composer. */
+  draftsByWalkId: Record<string, string | undefined>;
+}
+
+export const useChatDraftStore = createPersistedStore<ChatDraftState>('chatDrafts', { draftsByWalkId: {} });
 
 export function useChatDraft(walkId: string): string {
   return useChatDraftStore((state) => state.draftsByWalkId[walkId] ?? '');

@@ -1,8 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DEFAULT_SEARCH_RADIUS_KM, type City, type Point, type SearchRadiusKm } from '@sidelight/contracts';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { removeUnusedNearbyWalks } from '../api/walkLists.ts';
+import { createPersistedStore } from './persistedStore.ts';
 
 const MAX_RECENT_CITY_COUNT = 5;
 
@@ -11,7 +9,6 @@ export interface SearchArea extends Point {
 }
 
 interface DiscoverState {
-  isRestored: boolean;
   /** Null to search around the phone. */
   city: City | null;
   recentCities: City[];
@@ -21,32 +18,13 @@ interface DiscoverState {
   hasPromptedForLocation: boolean;
 }
 
-const INITIAL_STATE: DiscoverState = {
-  isRestored: false,
+export const useDiscoverStore = createPersistedStore<DiscoverState>('discover', {
   city: null,
   recentCities: [],
   deviceArea: null,
   radiusKm: DEFAULT_SEARCH_RADIUS_KM,
   hasPromptedForLocation: false,
-};
-
-export const useDiscoverStore = create<DiscoverState>()(
-  persist(() => INITIAL_STATE, {
-    name: 'discover',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-    merge: (storedState) => ({ ...INITIAL_STATE, ...(storedState as DiscoverState | undefined), isRestored: true }),
-  }),
-);
-
-export async function restoreDiscoverState(): Promise<void> {
-  await useDiscoverStore.persist.rehydrate();
-}
-
-export function clearDiscoverState(): void {
-  useDiscoverStore.setState(INITIAL_STATE);
-  useDiscoverStore.persist.clearStorage();
-}
+});
 
 export function selectCity(city: City): void {
   removeUnusedNearbyWalks();

@@ -1,22 +1,16 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { MessageInput } from '@sidelight/contracts';
 import { v4 as createUuid } from 'uuid';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createPersistedStore } from './persistedStore.ts';
 
 export interface PendingMessage extends MessageInput {
   /** Why the server refused the message. A refused message is skipped until the user retries it. */
   errorMessage: string | null;
 }
 
-/** The messages of every walk that the server has not acknowledged, oldest first. `chatService` loads and sends them. */
-export const usePendingMessageStore = create<{ queue: PendingMessage[] }>()(
-  persist(() => ({ queue: [] as PendingMessage[] }), {
-    name: 'pendingMessages',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
-);
+/** The messages of every walk that the server has not acknowledged, oldest first. */
+export const usePendingMessageStore = createPersistedStore<{ queue: PendingMessage[] }>('pendingMessages', {
+  queue: [],
+});
 
 export function enqueueMessage(walkId: string, body: string): void {
   const message = { walkId, clientId: createUuid(), body, errorMessage: null };

@@ -27,7 +27,11 @@ export function showSuccessToast(message: string): void {
   showToast({ icon: 'checkmark-circle', iconColor: 'success', message });
 }
 
-export function showErrorToast(error: unknown): void {
+export function showFailureToast(content: Omit<Toast, 'icon' | 'iconColor'>): void {
   playErrorHaptic();
-  showToast({ icon: 'alert-circle', iconColor: 'danger', message: getErrorMessage(error) });
+  showToast({ icon: 'alert-circle', iconColor: 'danger', ...content });
+}
+
+export function showErrorToast(error: unknown): void {
+  showFailureToast({ message: getErrorMessage(error) });
 }

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { create } from 'zustand';
 import type { PickedPhoto } from '../device/photos/photoAdapter.ts';
+import { createPersistedStore } from './persistedStore.ts';
 
 export interface PhotoUpload {
   /** Sent with every attempt, so that a retry cannot store the photo twice. */
@@ -11,8 +12,14 @@ export interface PhotoUpload {
   errorMessage: string | null;
 }
 
-/** The album uploads of every walk, in the order in which they are sent. */
-export const useUploadStore = create<{ uploads: PhotoUpload[] }>(() => ({ uploads: [] }));
+interface UploadState {
+  /** The album uploads of every walk, in the order in which they are sent. */
+  uploads: PhotoUpload[];
+  /** The walk for which the photo picker is open. Android can destroy the app meanwhile. */
+  pickerWalkId: string | null;
+}
+
+export const useUploadStore = createPersistedStore<UploadState>('photoUploads', { uploads: [], pickerWalkId: null });
 
 /** The upload in progress. It has its own store because `progress`, 0 to 1, changes many times a second. */
 export const useUploadProgressStore = create<{ clientId: string | null; progress: number }>(() => ({

@@ -12,12 +12,10 @@ export function defineLocationTask(device: Device): void {
 
 /** Reads all that it needs from storage and posts over HTTP: a headless launch has no session and no socket. */
 async function handleBackgroundPositions(positions: DevicePosition[]): Promise<void> {
-  const [stateResult, tokenResult] = await Promise.allSettled([
-    loadSharingState(),
-    getDevice().tokenStorage.readToken(),
-  ]);
+  const isStateLoaded = await loadSharingState();
+  const [tokenResult] = await Promise.allSettled([getDevice().tokenStorage.readToken()]);
   // Storage and the keychain are unreadable between a restart and the first unlock, which is no reason to stop.
-  if (stateResult.status === 'rejected') return;
+  if (!isStateLoaded) return;
   const { share } = useSharingStore.getState();
   if (!share) return getDevice().location.stopBackgroundUpdates();
   if (hasShareEnded(share)) return stopSharing();

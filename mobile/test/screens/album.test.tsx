@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import axios, { AxiosError } from 'axios';
 import {
   createBlock,
   createEndedWalk,
@@ -26,6 +27,15 @@ async function createAlbum(uploadOptions = {}) {
   const noor = await createTestUser(backend, { displayName: 'Noor Haddad' });
   const { host, walk } = await createEndedWalk(backend, { members: [maya, noor] });
   return { host, walk, maya, noor, photo: await createPhoto(noor, walk, uploadOptions) };
+}
+
+/** The server handles the next POST request, but the app gets a network error. */
+function dropNextPostResponse() {
+  const interceptorId = axios.interceptors.response.use((response) => {
+    if (response.config.method !== 'post') return response;
+    axios.interceptors.response.eject(interceptorId);
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+  });
 }
 
 async function openAlbum(user, walk) {
@@ -144,6 +154,20 @@ describe('Photo View', () => {
 
     await screen.findByText('You’re offline. Try again when you’re connected.');
     expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Print this one!');
+  });
+
+  it('saves a comment once when it is sent again after a lost response', async () => {
+    const { maya, photo } = await createAlbum();
+    await openPhoto(maya, photo);
+    await enterText('Comment', 'Print this one!');
+    dropNextPostResponse();
+    await pressButton('Send');
+    await screen.findByText(/^We couldn’t reach Sidelight/);
+
+    await pressButton('Send');
+
+    await waitFor(() => expect(screen.getByLabelText('Comment')).toHaveDisplayValue(''));
+    expect((await maya.get(`/photos/${photo.id}`)).body.commentCount).toBe(1);
   });
 
   it('keeps a draft with its own photo during swipes', async () => {

@@ -22,7 +22,7 @@ import {
   restartApp,
   setNetworkConnected,
 } from '../support/appDriver.tsx';
-import { createChat, openChat, resetChatStores, sendChatMessage } from '../support/chatDriver.ts';
+import { createChat, openChat, sendChatMessage } from '../support/chatDriver.ts';
 import { setUpBackend } from '../support/testBackend.ts';
 
 // This allows 30 messages a minute.
@@ -31,13 +31,9 @@ const STORAGE_KEYS = ['pendingMessages', 'chatDrafts'];
 
 afterEach(closeTestSockets);
 
-/** Restarts with empty in-memory stores, so that only what was persisted survives. */
 async function restartInChat(device, walk) {
   // The query cache is persisted with a throttle.
   await waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).toContain(`["walk","${walk.id}"]`));
-  const storedEntries = await AsyncStorage.multiGet(STORAGE_KEYS);
-  resetChatStores();
-  await AsyncStorage.multiSet(storedEntries);
   await restartApp(device);
   await navigateTo('Chat', { walkId: walk.id });
 }

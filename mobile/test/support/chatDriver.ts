@@ -1,15 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createPublishedWalk, createTestUser } from '../../../backend/test/support/factories.ts';
-import { useChatDraftStore } from '../../src/stores/chatDraftStore.ts';
-import { usePendingMessageStore } from '../../src/stores/pendingMessageStore.ts';
 import { enterText, launchApp, navigateTo, pressButton } from './appDriver.tsx';
-
-export function resetChatStores() {
-  useChatDraftStore.setState(useChatDraftStore.getInitialState());
-  usePendingMessageStore.setState(usePendingMessageStore.getInitialState());
-}
-
-beforeEach(resetChatStores);
 
 export async function createChat(backend, walkOptions = {}) {
   const user = await createTestUser(backend, { displayName: 'Maya Okafor' });

@@ -94,6 +94,25 @@ it('keeps the background updates while the keychain is unreadable', async () => 
   expect(phoneState.taskOptions).not.toBeNull();
 });
 
+it('resumes sending after storage was unreadable', async () => {
+  const { host, walk } = await createLockedSharer();
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('The storage file is protected'));
+  await deliverLocations(createLocation({ lng: 11.95 }));
+
+  await deliverLocations(createLocation({ lng: 11.96 }));
+
+  expect(await fetchFixes(walk, host)).toMatchObject([{ lng: 11.96 }]);
+});
+
+it('keeps the background updates while storage is unreadable', async () => {
+  await createLockedSharer();
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('The storage file is protected'));
+
+  await deliverLocations(createLocation());
+
+  expect(phoneState.taskOptions).not.toBeNull();
+});
+
 it('keeps the background updates when the system reports a location error', async () => {
   await createLockedSharer();
 

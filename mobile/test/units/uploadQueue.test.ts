@@ -3,10 +3,10 @@ import { Image } from 'expo-image';
 import { sendRequest } from '../../src/api/client.ts';
 import { RequestError } from '../../src/api/requestError.ts';
 import { registerDevice } from '../../src/device/device.ts';
-import { albumService } from '../../src/services/album.service.ts';
-import { pickAlbumPhotos } from '../../src/services/uploadPersistence.service.ts';
+import { albumService, pickAlbumPhotos } from '../../src/services/album.service.ts';
 import { useToastStore } from '../../src/stores/toastStore.ts';
 import { retryUpload, useUploadProgressStore, useUploadStore } from '../../src/stores/uploadStore.ts';
+import { clearUserStores, loadUserStores } from '../../src/stores/userStores.ts';
 import { createFakePhotos } from '../support/fakePhotos.ts';
 
 jest.mock('../../src/api/client.ts', () => ({ sendRequest: jest.fn() }));
@@ -22,8 +22,9 @@ let stopService;
 const getErrorMessages = () => useUploadStore.getState().uploads.map(({ errorMessage }) => errorMessage);
 const getClientId = (request) => request.config.data.get('clientId');
 
-function restartService() {
+async function restartService() {
   stopService?.();
+  await loadUserStores();
   stopService = albumService.start({ on: jest.fn() });
 }
 
@@ -37,19 +38,20 @@ function addPhotos(...selection) {
   return pickAlbumPhotos('walk-1', 10);
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   photos = createFakePhotos();
   requests = [];
   registerDevice({ photos });
   sendRequest.mockImplementation(
     (config) => new Promise((resolve, reject) => requests.push({ config, resolve, reject })),
   );
-  restartService();
+  await restartService();
 });
 
-afterEach(async () => {
+afterEach(() => {
   stopService();
-  await albumService.clearUserData();
+  clearUserStores();
+  jest.useRealTimers();
   jest.clearAllMocks();
 });
 
@@ -104,6 +106,21 @@ it('retries a 429 response without reporting a failure', async () => {
   expect(getErrorMessages()).toEqual([null]);
 });
 
+it.each([
+  [44, false],
+  [45, true],
+])('after %i s without progress, the request’s aborted flag is %s', async (idleS, expectedIsAborted) => {
+  jest.useFakeTimers();
+  await addPhotos({});
+  const { config } = await waitForRequest(0);
+  jest.advanceTimersByTime(30_000);
+  config.onUploadProgress({ progress: 0.1 });
+
+  jest.advanceTimersByTime(idleS * 1000);
+
+  expect(config.signal.aborted).toBe(expectedIsAborted);
+});
+
 it('names the cause when the system has deleted the picked file', async () => {
   photos.selectPhotos([{}]);
   photos.evictFiles();
@@ -125,7 +142,7 @@ it('resumes an interrupted upload at the next launch', async () => {
   await addPhotos({});
   await waitForRequest(0);
 
-  restartService();
+  await restartService();
 
   expect(getClientId(await waitForRequest(1))).toBe(getClientId(requests[0]));
 });
@@ -136,7 +153,7 @@ it('uploads a selection that outlived the app on Android', async () => {
   await waitFor(() => expect(photos.pickPhotos).toHaveBeenCalled());
   photos.recoverSelection.mockResolvedValueOnce([photos.createPickedPhoto()]);
 
-  restartService();
+  await restartService();
 
   expect((await waitForRequest(0)).config.url).toBe('/walks/walk-2/photos');
 });
@@ -155,10 +172,18 @@ describe('on sign-out', () => {
     await addPhotos({}, {});
     stopService();
 
-    await albumService.clearUserData();
+    clearUserStores();
 
-    restartService();
-    await waitFor(() => expect(photos.recoverSelection).toHaveBeenCalledTimes(2));
+    await restartService();
+    expect(useUploadStore.getState().uploads).toEqual([]);
+  });
+
+  it('discards the selection of a picker that was still open', async () => {
+    const selection = addPhotos({});
+
+    clearUserStores();
+
+    await selection;
     expect(useUploadStore.getState().uploads).toEqual([]);
   });
 

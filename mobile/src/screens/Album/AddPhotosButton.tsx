@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '../../components/Button.tsx';
-import { pickAlbumPhotos } from '../../services/uploadPersistence.service.ts';
+import { pickAlbumPhotos } from '../../services/album.service.ts';
 
 const MAX_PHOTOS_PER_PICK = 10;
 

@@ -16,13 +16,13 @@ function roundPoint({ lat, lng }: Point): Point {
 
 /** The selected city, else the phone's surroundings. Undefined while loading; null when the user must pick a city. */
 export function useSearchArea(): SearchArea | null | undefined {
-  const { isRestored, city, deviceArea, hasPromptedForLocation } = useDiscoverStore();
+  const { city, deviceArea, hasPromptedForLocation } = useDiscoverStore();
   const { permission, position, isLocating, requestPosition } = useDevicePosition();
   const hasLocationAccess = canReadPosition(useLocationAccess());
 
   const point = useMemo(() => position && roundPoint(position), [position]);
   const hasMoved = point !== null && (!deviceArea || getDistanceM(deviceArea, point) >= MIN_AREA_CHANGE_M);
-  const newPoint = isRestored && !city && hasMoved ? point : null;
+  const newPoint = !city && hasMoved ? point : null;
   const { data: address } = useAddressLookup(newPoint);
 
   // The area follows the phone only after a response, so that offline it stays the one whose walks are cached.
@@ -30,14 +30,13 @@ export function useSearchArea(): SearchArea | null | undefined {
     if (newPoint && address) setDeviceArea({ ...newPoint, name: address.city });
   }, [newPoint, address]);
 
-  const isFirstPrompt = isRestored && permission === 'promptable' && !hasPromptedForLocation;
+  const isFirstPrompt = permission === 'promptable' && !hasPromptedForLocation;
   useEffect(() => {
     if (!isFirstPrompt) return;
     recordLocationPrompt();
     void requestPosition();
   }, [isFirstPrompt, requestPosition]);
 
-  if (!isRestored) return undefined;
   if (city) return city;
   if (hasLocationAccess && deviceArea) return deviceArea;
   if (point) return { ...point, name: null };
