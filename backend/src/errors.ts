@@ -29,12 +29,16 @@ export function createValidationError(fieldErrors: FieldErrors): ApiError {
   return new ApiError(400, 'VALIDATION_FAILED', Object.values(fieldErrors)[0], { fieldErrors });
 }
 
+export function createAccountDeletedError(): ApiError {
+  return new ApiError(401, 'UNAUTHENTICATED', 'This account has been deleted.');
+}
+
 /** Converts any thrown value to a response. An unexpected one is logged and its details are withheld. */
 export function toApiError(error: unknown, logger: Logger): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof ZodError) return createValidationError(getFieldErrors(error));
   if (error instanceof pg.DatabaseError && error.constraint === 'account_not_deleted') {
-    return new ApiError(401, 'UNAUTHENTICATED', 'This account has been deleted.');
+    return createAccountDeletedError();
   }
 
   // Express and its body parser mark client errors with a 4xx `status`.

@@ -1,4 +1,3 @@
-import type { PoolClient } from 'pg';
 import type { Database } from '../database/pool.ts';
 
 export const FILE_DELETION_TASK = 'delete_unreferenced_files';
@@ -24,34 +23,4 @@ export async function insertDelayedDeletionJob(database: Database, fileId: strin
 
 export async function deleteDelayedDeletionJob(database: Database, fileId: string): Promise<void> {
   await database.query('SELECT graphile_worker.remove_job($1)', [fileId]);
-}
-
-export async function updateWalkCover(
-  client: PoolClient,
-  walkId: string,
-  cover: { fileId: string; thumbhash: string } | null,
-  updatedAt: Date,
-): Promise<void> {
-  await client.query('UPDATE walks SET cover_file_id = $2, cover_thumbhash = $3, updated_at = $4 WHERE id = $1', [
-    walkId,
-    cover?.fileId,
-    cover?.thumbhash,
-    updatedAt,
-  ]);
-}
-
-/** Returns null for a deleted account. */
-export async function lockAccountRow(
-  client: PoolClient,
-  userId: string,
-): Promise<{ avatarFileId: string | null } | null> {
-  const { rows } = await client.query<{ avatarFileId: string | null }>(
-    'SELECT avatar_file_id AS "avatarFileId" FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE',
-    [userId],
-  );
-  return rows.at(0) ?? null;
-}
-
-export async function updateAvatarFileId(client: PoolClient, userId: string, fileId: string | null): Promise<void> {
-  await client.query('UPDATE users SET avatar_file_id = $2 WHERE id = $1', [userId, fileId]);
 }

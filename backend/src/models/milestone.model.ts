@@ -1,5 +1,6 @@
 import type { MilestoneKey } from '@sidelight/contracts';
 import type { PoolClient } from 'pg';
+import { acquireAdvisoryLock } from '../database/advisoryLock.ts';
 import type { Database } from '../database/pool.ts';
 
 export interface CheckIn {
@@ -18,7 +19,7 @@ export interface Award extends NewAward {
 
 /** Advisory, because a check-in holds its walk's lock and an upload locks the users row before the walk. */
 export async function lockAwards(client: PoolClient, userId: string): Promise<void> {
-  await client.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`milestones:${userId}`]);
+  await acquireAdvisoryLock(client, 'milestones', userId);
 }
 
 /** The user's check-ins on walks that are not cancelled, oldest first. */

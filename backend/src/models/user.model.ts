@@ -1,4 +1,5 @@
 import type { CurrentUser, UserUpdate } from '@sidelight/contracts';
+import type { PoolClient } from 'pg';
 import type { Database } from '../database/pool.ts';
 import { getPublicImageUrl } from '../media/mediaUrl.ts';
 import { FLAIR_JSON } from './userSummary.model.ts';
@@ -61,4 +62,27 @@ export async function updateUser(database: Database, userId: string, update: Use
     ],
   );
   return toCurrentUser(rows[0]);
+}
+
+/** Returns null for a deleted account. */
+export async function lockUserRow(client: PoolClient, userId: string): Promise<{ avatarFileId: string | null } | null> {
+  const { rows } = await client.query<{ avatarFileId: string | null }>(
+    'SELECT avatar_file_id AS "avatarFileId" FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE',
+    [userId],
+  );
+  return rows.at(0) ?? null;
+}
+
+export async function updateAvatarFileId(client: PoolClient, userId: string, fileId: string | null): Promise<void> {
+  await client.query('UPDATE users SET avatar_file_id = $2 WHERE id = $1', [userId, fileId]);
+}
+
+/** Without a display name, the app asks the user for a new one. */
+export async function clearProfileContent(database: Database, userId: string): Promise<void> {
+  await database.query(
+    `UPDATE users SET display_name = NULL, bio = '', avatar_file_id = NULL,
+       camera_brands = '{}', subjects = '{}', favorite_stocks = '{}'
+     WHERE id = $1`,
+    [userId],
+  );
 }

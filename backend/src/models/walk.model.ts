@@ -120,6 +120,20 @@ export async function updateWalkFields(
   );
 }
 
+export async function updateWalkCover(
+  client: PoolClient,
+  walkId: string,
+  cover: { fileId: string; thumbhash: string } | null,
+  updatedAt: Date,
+): Promise<void> {
+  await client.query('UPDATE walks SET cover_file_id = $2, cover_thumbhash = $3, updated_at = $4 WHERE id = $1', [
+    walkId,
+    cover?.fileId,
+    cover?.thumbhash,
+    updatedAt,
+  ]);
+}
+
 export async function markWalkPublished(client: PoolClient, walkId: string, updatedAt: Date): Promise<void> {
   await client.query(`UPDATE walks SET status = 'published', updated_at = $2 WHERE id = $1`, [walkId, updatedAt]);
 }

@@ -2,15 +2,16 @@ import { formatCount, idSchema, REPORT_TARGET_TYPES } from '@sidelight/contracts
 import type { PoolClient } from 'pg';
 import { describeReport } from '../emails/report.email.ts';
 import { selectReports, type Report } from '../models/report.model.ts';
-import { dismissReport, removeContent, restoreUser, suspendUser } from '../services/moderation.service.ts';
+import { deleteUser, dismissReport, removeContent, restoreUser, suspendUser } from '../services/moderation.service.ts';
 
 export const MODERATION_USAGE = `Usage: npm run moderate -- COMMAND
 
-  reports [--all]     List the open reports, or all of them
-  dismiss REPORT_ID   Close a report without an action
-  suspend USER        Sign an account out, refuse its sign-ins and cancel its active walks
-  restore USER        Let a suspended account sign in again
-  remove TYPE ID      Remove content and close its reports
+  reports [--all]      List the open reports, or all of them
+  dismiss REPORT_ID    Close a report without an action
+  suspend USER         Sign an account out, refuse its sign-ins and cancel its active walks
+  restore USER         Let a suspended account sign in again
+  delete-account USER  Delete an account for good, as its owner can in the app
+  remove TYPE ID       Remove content and close its reports
 
 USER is an id or an email address. TYPE is ${REPORT_TARGET_TYPES.join(', ')}; "user" clears a profile.`;
 
@@ -38,6 +39,12 @@ export function parseModerationCommand([name, ...operands]: string[]): Moderatio
     return async (client) => {
       await restoreUser(client, operands[0]);
       return `Restored ${operands[0]}`;
+    };
+  }
+  if (name === 'delete-account' && operands.length === 1) {
+    return async (client, now) => {
+      await deleteUser(client, operands[0], now);
+      return `Deleted ${operands[0]}`;
     };
   }
   if (name === 'remove' && operands.length === 2) return parseRemoval(operands[0], parseId(operands[1]));

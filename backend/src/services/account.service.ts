@@ -9,16 +9,14 @@ import {
   markUserDeleted,
   selectUserWalkMemberIds,
 } from '../models/account.model.ts';
-import { updateWalkCover } from '../models/mediaFile.model.ts';
-import { clearProfileContent } from '../models/moderation.model.ts';
 import { deleteUserSessions, type Session } from '../models/session.model.ts';
 import { lockSignInCodes } from '../models/signInCode.model.ts';
-import { selectCurrentUser } from '../models/user.model.ts';
-import type { WalkRecord } from '../models/walk.model.ts';
-import { enqueueFileDeletion, lockUploader } from './media.service.ts';
-import { enqueueNotifications } from './notification.service.ts';
-import { releaseSpot } from './participation.service.ts';
+import { clearProfileContent, selectCurrentUser } from '../models/user.model.ts';
+import { updateWalkCover, type WalkRecord } from '../models/walk.model.ts';
+import { enqueueFileDeletion } from './media.service.ts';
+import { withdrawFromLockedWalk } from './participation.service.ts';
 import { endSessionRealtimeAccess, publishWalkChange } from './realtimeAccess.service.ts';
+import { lockAccount } from './user.service.ts';
 import { cancelLockedWalk, deleteLockedDraft } from './walk.service.ts';
 
 interface ErasedAccount {
@@ -30,20 +28,28 @@ interface ErasedAccount {
 }
 
 export async function deleteAccount(context: ServiceContext, userId: string): Promise<void> {
-  const { sessions, changedWalkIds, memberIds } = await runInTransaction(context.databasePool, (client) =>
+  const erasedAccount = await runInTransaction(context.databasePool, (client) =>
     eraseAccount(client, userId, context.clock.getCurrentTime()),
   );
+  await publishAccountDeletion(context, userId, erasedAccount);
+}
 
+export async function publishAccountDeletion(
+  context: ServiceContext,
+  userId: string,
+  { sessions, changedWalkIds, memberIds }: ErasedAccount,
+): Promise<void> {
   for (const session of sessions) endSessionRealtimeAccess(context, session);
   for (const walkId of changedWalkIds) await publishWalkChange(context, walkId);
   context.realtimePublisher.toUsers(memberIds).emit('user:deleted', { userId });
 }
 
-async function eraseAccount(client: PoolClient, userId: string, now: Date): Promise<ErasedAccount> {
+/** Pass the result to `publishAccountDeletion` after the commit. */
+export async function eraseAccount(client: PoolClient, userId: string, now: Date): Promise<ErasedAccount> {
   // The lock order is that of a sign-in (codes, then user) and of an upload (user, then walk).
   const { email } = await selectCurrentUser(client, userId);
   await lockSignInCodes(client, email);
-  const { avatarFileId } = await lockUploader(client, userId);
+  const { avatarFileId } = await lockAccount(client, userId);
   // Before `markUserDeleted`, which blocks any holder of a walk's lock that writes a row referring to the user.
   await lockUserWalks(client, userId);
 
@@ -54,7 +60,7 @@ async function eraseAccount(client: PoolClient, userId: string, now: Date): Prom
   const walks = await lockUserWalks(client, userId);
   for (const walk of walks) {
     if (walk.hostId === userId) await closeHostedWalk(client, walk, now);
-    else await leaveWalk(client, walk, userId, now);
+    else await withdrawFromLockedWalk(client, walk, userId, now);
   }
   await deleteUserRows(client, userId, email);
   await enqueueFileDeletion(client, [avatarFileId, ...(await deleteUserPhotos(client, userId))]);
@@ -73,14 +79,4 @@ async function closeHostedWalk(client: PoolClient, walk: WalkRecord, now: Date):
   if (walk.coverFileId === null) return;
   await updateWalkCover(client, walk.id, null, now);
   await enqueueFileDeletion(client, [walk.coverFileId]);
-}
-
-async function leaveWalk(client: PoolClient, walk: WalkRecord, userId: string, now: Date): Promise<void> {
-  if ((await releaseSpot(client, walk, userId, now)) !== 'confirmed') return;
-  await enqueueNotifications(client, [walk.hostId], {
-    kind: 'participant_withdrew',
-    walkId: walk.id,
-    actorId: userId,
-    createdAt: now,
-  });
 }

@@ -17,13 +17,7 @@ import { awardMilestones, publishAwards } from './milestone.service.ts';
 import { enqueueNotifications } from './notification.service.ts';
 import { getParticipation, isWalkFull } from './participation.service.ts';
 import { grantRealtimeAccess, publishWalkChange, revokeRealtimeAccess } from './realtimeAccess.service.ts';
-import {
-  assertIsHost,
-  assertIsMember,
-  assertWalkIsActive,
-  getVisibleWalk,
-  lockVisibleWalk,
-} from './walkAccess.service.ts';
+import { assertIsHost, assertWalkIsActive, getMemberWalk, lockVisibleWalk } from './walkAccess.service.ts';
 
 const PAGE_SIZE = 200;
 
@@ -34,8 +28,7 @@ export async function listAttendees(
   viewerId: string,
   cursor: string | undefined,
 ): Promise<Page<Attendee>> {
-  const walk = await getVisibleWalk(databasePool, walkId, viewerId);
-  assertIsMember(walk);
+  const walk = await getMemberWalk(databasePool, walkId, viewerId);
 
   const now = clock.getCurrentTime();
   const records = await selectAttendees(databasePool, walkId, {

@@ -1,8 +1,7 @@
 import type { PoolClient } from 'pg';
 import type { ServiceContext } from '../context.ts';
 import { runInTransaction } from '../database/pool.ts';
-import { updateWalkCover } from '../models/mediaFile.model.ts';
-import { toWalkCover, type WalkCover, type WalkRecord } from '../models/walk.model.ts';
+import { toWalkCover, updateWalkCover, type WalkCover, type WalkRecord } from '../models/walk.model.ts';
 import { enqueueFileDeletion, storeImage, type StoredImage } from './media.service.ts';
 import { publishWalkChange } from './realtimeAccess.service.ts';
 import { assertIsHost, assertWalkIsActive, getVisibleWalk, lockVisibleWalk } from './walkAccess.service.ts';

@@ -3,7 +3,6 @@ import type { PoolClient } from 'pg';
 import { describeError } from '../config/logger.ts';
 import type { ServiceContext } from '../context.ts';
 import { runInTransaction, UnknownCommitError } from '../database/pool.ts';
-import { ApiError } from '../errors.ts';
 import type { ProcessedImage } from '../media/imageTask.ts';
 import type { ImageVisibility } from '../media/mediaStorage.ts';
 import { insertJob } from '../models/job.model.ts';
@@ -11,7 +10,6 @@ import {
   deleteDelayedDeletionJob,
   FILE_DELETION_TASK,
   insertDelayedDeletionJob,
-  lockAccountRow,
   selectUnreferencedFileIds,
 } from '../models/mediaFile.model.ts';
 
@@ -61,13 +59,6 @@ export async function deleteUnreferencedFiles(context: ServiceContext, fileIds: 
   for (const fileId of await selectUnreferencedFileIds(context.databasePool, fileIds)) {
     await context.mediaStorage.deleteImage(fileId);
   }
-}
-
-/** An account can be deleted while its upload is processed. The lock keeps an image from being added afterwards. */
-export async function lockUploader(client: PoolClient, userId: string): Promise<{ avatarFileId: string | null }> {
-  const account = await lockAccountRow(client, userId);
-  if (!account) throw new ApiError(401, 'UNAUTHENTICATED', 'This account has been deleted.');
-  return account;
 }
 
 /** Deletes the files that `operation` wrote under `fileId`, unless it committed a row that refers to them. */

@@ -3,18 +3,21 @@ import { idSchema, isWalkActive, type ReportTargetType } from '@sidelight/contra
 import type { PoolClient } from 'pg';
 import { deleteCommentRow, findComment } from '../models/comment.model.ts';
 import { clearMessageBody, findMessage } from '../models/message.model.ts';
-import { clearProfileContent, clearWalkContent, updateSuspension } from '../models/moderation.model.ts';
+import { clearWalkContent, findAccountId, updateSuspension } from '../models/moderation.model.ts';
 import { deletePhotoRow, findPhotoRecord } from '../models/photo.model.ts';
-import { findReportTarget, resolveReports } from '../models/report.model.ts';
+import { resolveReports } from '../models/report.model.ts';
 import { deleteUserSessions } from '../models/session.model.ts';
+import { clearProfileContent, lockUserRow } from '../models/user.model.ts';
 import { findWalk, lockUnfinishedWalks, lockWalkRow } from '../models/walk.model.ts';
+import { eraseAccount } from './account.service.ts';
 import { enqueueFileDeletion } from './media.service.ts';
 import { enqueueModerationEvent } from './moderationEvent.service.ts';
 import { cancelLockedWalk } from './walk.service.ts';
 
 /** Signs the user out everywhere and cancels the active walks that they host. Returns the number of those walks. */
 export async function suspendUser(client: PoolClient, idOrEmail: string, now: Date): Promise<number> {
-  const userId = await setSuspension(client, idOrEmail, now);
+  const userId = await getAccountId(client, idOrEmail);
+  await updateSuspension(client, userId, now);
   for (const session of await deleteUserSessions(client, userId)) {
     await enqueueModerationEvent(client, { type: 'session_revoked', session });
   }
@@ -28,7 +31,14 @@ export async function suspendUser(client: PoolClient, idOrEmail: string, now: Da
 }
 
 export async function restoreUser(client: PoolClient, idOrEmail: string): Promise<void> {
-  await setSuspension(client, idOrEmail, null);
+  await updateSuspension(client, await getAccountId(client, idOrEmail), null);
+}
+
+/** For a person who asks for deletion by email. The effect is that of `DELETE /me`. */
+export async function deleteUser(client: PoolClient, idOrEmail: string, now: Date): Promise<void> {
+  const userId = await getAccountId(client, idOrEmail);
+  const erasedAccount = await eraseAccount(client, userId, now);
+  await enqueueModerationEvent(client, { type: 'account_deleted', userId, ...erasedAccount });
 }
 
 const REMOVERS: Record<ReportTargetType, (client: PoolClient, targetId: string, now: Date) => Promise<void>> = {
@@ -54,9 +64,11 @@ export async function dismissReport(client: PoolClient, reportId: string, now: D
   if ((await resolveReports(client, reportId, now)) === 0) throw new Error(`No open report has the id ${reportId}`);
 }
 
-async function setSuspension(client: PoolClient, idOrEmail: string, suspendedAt: Date | null): Promise<string> {
-  const account = { id: idSchema.safeParse(idOrEmail).data, email: idOrEmail.toLowerCase() };
-  const userId = await updateSuspension(client, account, suspendedAt);
+async function getAccountId(client: PoolClient, idOrEmail: string): Promise<string> {
+  const userId = await findAccountId(client, {
+    id: idSchema.safeParse(idOrEmail).data,
+    email: idOrEmail.toLowerCase(),
+  });
   if (!userId) throw new Error(`No account has the id or email address ${idOrEmail}`);
   return userId;
 }
@@ -66,10 +78,10 @@ function assertTargetExists<Target>(target: Target | null, targetType: ReportTar
 }
 
 async function removeProfileContent(client: PoolClient, userId: string): Promise<void> {
-  const profile = await findReportTarget(client, 'user', userId);
+  const profile = await lockUserRow(client, userId);
   assertTargetExists(profile, 'user', userId);
   await clearProfileContent(client, userId);
-  await enqueueFileDeletion(client, [profile.imageFileId]);
+  await enqueueFileDeletion(client, [profile.avatarFileId]);
 }
 
 async function removeWalk(client: PoolClient, walkId: string, now: Date): Promise<void> {

@@ -7,9 +7,10 @@ import { selectParticipantIds } from '../models/membership.model.ts';
 import { insertPhoto, selectUserUploads } from '../models/photo.model.ts';
 import { lockWalkRow, type WalkRecord } from '../models/walk.model.ts';
 import { publishAlbumChange } from './albumAccess.service.ts';
-import { lockUploader, storeImage, type StoredImage } from './media.service.ts';
+import { storeImage, type StoredImage } from './media.service.ts';
 import { enqueueNotifications } from './notification.service.ts';
 import { getPhoto } from './photo.service.ts';
+import { lockAccount } from './user.service.ts';
 import { assertWalkNotCancelled, getMemberWalk } from './walkAccess.service.ts';
 
 interface PhotoUpload {
@@ -42,7 +43,7 @@ export async function addPhoto(context: ServiceContext, upload: PhotoUpload): Pr
 
 async function savePhoto(client: PoolClient, upload: PhotoUpload, image: StoredImage, now: Date): Promise<string> {
   const { walkId, userId, clientId = null } = upload;
-  await lockUploader(client, userId);
+  await lockAccount(client, userId);
   await lockWalkRow(client, walkId);
   const { existingPhotoId } = await checkUpload(client, upload, now);
   if (existingPhotoId) return existingPhotoId;

@@ -1,10 +1,11 @@
 import type { CurrentUser, UserProfile, UserUpdate } from '@sidelight/contracts';
+import type { PoolClient } from 'pg';
 import type { ServiceContext } from '../context.ts';
 import type { Database } from '../database/pool.ts';
-import { ApiError } from '../errors.ts';
+import { ApiError, createAccountDeletedError } from '../errors.ts';
 import { hasBlocked } from '../models/block.model.ts';
 import { selectSharedWalkCounts } from '../models/connection.model.ts';
-import { selectCurrentUser, updateUser } from '../models/user.model.ts';
+import { lockUserRow, selectCurrentUser, updateUser } from '../models/user.model.ts';
 import { countEndedWalks, findProfile, type ProfileRecord } from '../models/userProfile.model.ts';
 
 export function getCurrentUser(context: ServiceContext, userId: string): Promise<CurrentUser> {
@@ -13,6 +14,16 @@ export function getCurrentUser(context: ServiceContext, userId: string): Promise
 
 export function updateCurrentUser(context: ServiceContext, userId: string, update: UserUpdate): Promise<CurrentUser> {
   return updateUser(context.databasePool, userId, update);
+}
+
+/**
+ * Locks the user's row until the transaction ends, which excludes a deletion of the account. Rejects when the account
+ * is already deleted. To avoid a deadlock, call it before locking a walk.
+ */
+export async function lockAccount(client: PoolClient, userId: string): Promise<{ avatarFileId: string | null }> {
+  const account = await lockUserRow(client, userId);
+  if (!account) throw createAccountDeletedError();
+  return account;
 }
 
 export async function getProfileRecord(database: Database, userId: string): Promise<ProfileRecord> {

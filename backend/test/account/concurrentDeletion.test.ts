@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { countBlockedQueries } from '../support/databaseLocks.ts';
 import { createEndedWalk, createPublishedWalk, createTestUser } from '../support/factories.ts';
 import { readImageFixture } from '../support/imageFixtures.ts';
 import { insertPhotoRows, postPhoto } from '../support/photoFactories.ts';
@@ -45,13 +46,6 @@ async function listRemainingData(user) {
   return rows.map((row) => row.name);
 }
 
-async function countBlockedQueries() {
-  const { rowCount } = await server.databasePool.query(
-    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-  );
-  return rowCount;
-}
-
 /** Holds the deletion at its last write, which deletes the sessions, until `sendWrite` is waiting for it. */
 async function sendDuringDeletion(scenario, sendWrite) {
   const client = await server.databasePool.connect();
@@ -60,9 +54,9 @@ async function sendDuringDeletion(scenario, sendWrite) {
     await client.query('BEGIN');
     await client.query('SELECT FROM sessions WHERE user_id = $1 FOR UPDATE', [scenario.user.id]);
     requests.push(Promise.resolve(scenario.user.delete('/me').expect(204)));
-    await expect.poll(countBlockedQueries).toBe(1);
+    await expect.poll(() => countBlockedQueries(server)).toBe(1);
     requests.push(Promise.resolve(sendWrite(scenario)));
-    await expect.poll(countBlockedQueries).toBe(2);
+    await expect.poll(() => countBlockedQueries(server)).toBe(2);
   } finally {
     await client.query('ROLLBACK');
     client.release();

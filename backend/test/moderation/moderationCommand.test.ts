@@ -109,6 +109,25 @@ describe('suspend and restore', () => {
   });
 });
 
+describe('delete-account', () => {
+  it('erases the account that has the email address', async () => {
+    const { maya, noor } = await createConnectedUsers(server);
+
+    await runCommand('delete-account', noor.email);
+
+    expect((await maya.get(`/users/${noor.id}`)).body.displayName).toBe('Deleted user');
+  });
+
+  it('announces the deletion on the running server', async () => {
+    const { maya, noor } = await createConnectedUsers(server);
+    const socket = await connectTestSocket(server, maya);
+
+    await runCommand('delete-account', noor.email);
+
+    await expect.poll(() => socket.getEvents('user:deleted')).toEqual([{ userId: noor.id }]);
+  });
+});
+
 describe('remove', () => {
   it.each([
     ['message', ({ walk }) => `/walks/${walk.id}/messages`],
