@@ -16,7 +16,7 @@ export const DEMO_ROUTES = {
       note: 'By the statue. Look for the yellow tote.',
     },
     waypoints: [
-      [57.70825, 11.96539],
+      [57.70825, 11.96539, 'Kronhuset'],
       [57.70543, 11.96155, 'Lilla Torget'],
       [57.70402, 11.96378],
       [57.70352, 11.96704, 'Saluhallen'],

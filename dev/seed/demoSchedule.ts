@@ -11,7 +11,7 @@ export const DEMO_TIME_ZONE = 'Europe/Stockholm';
 const DURATION_MINUTES = 120;
 const LIVE_DURATION_MINUTES = 180;
 
-function getStartAt(start: DemoStart, now: Date): Date {
+function computeStartTime(start: DemoStart, now: Date): Date {
   if (start === 'live') return roundToNearestMinutes(addMinutes(now, -60), { nearestTo: 15 });
 
   const localDate = getLocalTime(addDays(now, start.dayOffset), DEMO_TIME_ZONE).slice(0, 10);
@@ -26,6 +26,6 @@ function getStartAt(start: DemoStart, now: Date): Date {
 }
 
 export function getDemoTimeWindow(start: DemoStart, now: Date): { startAt: Date; endAt: Date } {
-  const startAt = getStartAt(start, now);
+  const startAt = computeStartTime(start, now);
   return { startAt, endAt: addMinutes(startAt, start === 'live' ? LIVE_DURATION_MINUTES : DURATION_MINUTES) };
 }

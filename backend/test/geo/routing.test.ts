@@ -2,7 +2,7 @@ import type { SnappedRoute } from '@sidelight/contracts';
 import { describe, expect, it } from 'vitest';
 import { computeRoute } from '../../src/geo/routing/computeRoute.ts';
 import { findShortestPath } from '../../src/geo/routing/shortestPath.ts';
-import { findEdgesAt } from '../../src/geo/routing/snapping.ts';
+import { findWaypointEdges } from '../../src/geo/routing/snapping.ts';
 import { ExtractBuilder, parsePositions } from './extractFixtures.ts';
 
 function createExtract(...ways: string[]): ExtractBuilder {
@@ -159,7 +159,7 @@ describe('search limits', () => {
     [10, true],
   ])('stops after %i settled nodes', async (maxSettledNodeCount, hasPath) => {
     const graphs = [await createExtract('0,0 100,0 200,0 300,0 400,0').buildGraph()];
-    const [starts, goals] = parsePositions('50,0 350,0').map((waypoint) => findEdgesAt(graphs, waypoint));
+    const [starts, goals] = parsePositions('50,0 350,0').map((waypoint) => findWaypointEdges(graphs, waypoint));
 
     const path = findShortestPath(graphs, starts, goals, { maxDistanceM: Infinity, maxSettledNodeCount });
 

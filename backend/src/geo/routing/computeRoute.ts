@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { getBounds, getPathLengthM, type Coordinate, type RouteLeg, type SnappedRoute } from '@sidelight/contracts';
 import { hasOverlap, padBounds, roundDegrees } from '../bounds.ts';
 import { findShortestPath } from './shortestPath.ts';
-import { findEdgesAt, isSameComponent, snapWaypoints, type EdgeProjection } from './snapping.ts';
+import { findWaypointEdges, isSameComponent, snapWaypoints, type EdgeProjection } from './snapping.ts';
 import type { WalkingGraph } from './walkingGraph.ts';
 
 const MAX_SETTLED_NODE_COUNT = 400_000;
@@ -22,8 +22,8 @@ function isSameCoordinate(first: Coordinate, second: Coordinate): boolean {
 function findLegPath(routeGraphs: WalkingGraph[], from: Coordinate, to: Coordinate): Coordinate[] | null {
   const legBounds = padBounds(getBounds([from, to]), LEG_BOUNDS_PADDING_M);
   const graphs = routeGraphs.filter((graph) => hasOverlap(graph.bounds, legBounds));
-  const starts = findEdgesAt(graphs, from);
-  const goals = findEdgesAt(graphs, to);
+  const starts = findWaypointEdges(graphs, from);
+  const goals = findWaypointEdges(graphs, to);
   if (starts.length === 0 || goals.length === 0) return null;
   if (starts.some((start) => goals.some((goal) => isSameEdge(start, goal)))) return [];
 

@@ -4,7 +4,14 @@ import { getMetersPerLongitudeDegree } from '../bounds.ts';
 import { getVectorLength } from '../segment.ts';
 import { getClearedLabels } from './searchLabels.ts';
 import type { EdgeProjection } from './snapping.ts';
-import { findNodesAt, getNodePoint, toGraphX, toGraphY, UNITS_PER_DEGREE, type WalkingGraph } from './walkingGraph.ts';
+import {
+  findCoincidentNodes,
+  getNodePoint,
+  toGraphX,
+  toGraphY,
+  UNITS_PER_DEGREE,
+  type WalkingGraph,
+} from './walkingGraph.ts';
 
 const NO_KEY = -1;
 
@@ -53,7 +60,7 @@ export function findShortestPath(
     }
     for (let otherIndex = 0; otherIndex < graphCount; otherIndex += 1) {
       if (otherIndex === graphIndex) continue;
-      for (const otherNode of findNodesAt(graphs[otherIndex], getNodePoint(graph, node))) {
+      for (const otherNode of findCoincidentNodes(graphs[otherIndex], getNodePoint(graph, node))) {
         relaxNode(otherIndex, otherNode, distanceM, key);
       }
     }

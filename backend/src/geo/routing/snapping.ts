@@ -69,7 +69,7 @@ export function isSameComponent(first: EdgeProjection, second: EdgeProjection): 
 }
 
 /** The edges on which a snapped waypoint lies: none if it did not snap, several where regions overlap. */
-export function findEdgesAt(graphs: WalkingGraph[], waypoint: Coordinate): EdgeProjection[] {
+export function findWaypointEdges(graphs: WalkingGraph[], waypoint: Coordinate): EdgeProjection[] {
   return graphs.flatMap((graph) => projectOntoGraph(graph, waypoint, ON_EDGE_TOLERANCE_M));
 }
 

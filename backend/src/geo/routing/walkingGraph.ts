@@ -39,7 +39,7 @@ export function getNodePoint(graph: WalkingGraph, node: number): Point {
   return fromGraphPosition(graph.bounds, graph.nodeXs[node], graph.nodeYs[node]);
 }
 
-export function findNodesAt(graph: WalkingGraph, point: Point): number[] {
+export function findCoincidentNodes(graph: WalkingGraph, point: Point): number[] {
   const x = toGraphX(graph.bounds, point.lng);
   const y = toGraphY(point.lat);
   return graph.spatialIndex.search(x, y, x, y, (node) => graph.nodeXs[node] === x && graph.nodeYs[node] === y);
