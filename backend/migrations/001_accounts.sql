@@ -1,5 +1,7 @@
 -- Up Migration
 
+-- In all tables, a time that a page cursor holds is timestamptz(3), because a JavaScript Date has milliseconds.
+
 -- Reduces texts to lower-case words without accents or punctuation, each preceded by a space. The ICU collation makes
 -- letter case and character classes independent of the database's locale.
 CREATE FUNCTION to_search_text(VARIADIC texts text[]) RETURNS text LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
@@ -27,6 +29,7 @@ CREATE TABLE users (
   camera_brands text[] NOT NULL DEFAULT '{}' CHECK (cardinality(camera_brands) <= 5),
   subjects text[] NOT NULL DEFAULT '{}' CHECK (cardinality(subjects) <= 8),
   favorite_stocks text[] NOT NULL DEFAULT '{}' CHECK (cardinality(favorite_stocks) <= 5),
+  -- Generated, so that no edit, moderation or deletion of a profile can leave its old text searchable.
   search_name text COLLATE "C" GENERATED ALWAYS AS (to_search_text(display_name)) STORED,
   search_flair text COLLATE "C" GENERATED ALWAYS AS (
     to_search_text(VARIADIC get_medium_tags(medium) || camera_brands || subjects || favorite_stocks)

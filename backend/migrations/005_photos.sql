@@ -1,6 +1,5 @@
 -- Up Migration
 
--- created_at has millisecond precision in both tables, so that a page cursor holds it exactly.
 CREATE TABLE photos (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   walk_id uuid NOT NULL REFERENCES walks ON DELETE CASCADE,

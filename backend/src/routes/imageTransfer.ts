@@ -24,7 +24,7 @@ export async function receiveFile<Result>(
   const parseBody = multer({ dest: context.mediaStorage.spoolDirectory, limits: MULTIPART_LIMITS }).single('file');
   const parseError = await new Promise<unknown>((resolve) => void parseBody(request, response, resolve));
   if (parseError instanceof Error) throw toUploadError(parseError);
-  if (!request.file) throw createMissingFileError();
+  if (!request.file) throw createValidationError({ file: 'Choose a photo to upload.' });
 
   try {
     return await handleFile(request.file.path);
@@ -45,8 +45,4 @@ function toUploadError(error: Error): Error {
     return new ApiError(413, 'FILE_TOO_LARGE', `A photo can be at most ${MAX_UPLOAD_MEGABYTES} MB.`);
   }
   return createValidationError({ file: `The upload couldn’t be read: ${error.message.toLowerCase()}.` });
-}
-
-function createMissingFileError(): ApiError {
-  return createValidationError({ file: 'Choose a photo to upload.' });
 }

@@ -94,7 +94,7 @@ it('leaves a users row without personal data', async () => {
   });
 });
 
-it('removes the files of the avatar, photos and covers', async () => {
+it('removes every image file that the user uploaded', async () => {
   const { host, walk } = await createPublishedWalk(server);
   const { walk: draft } = await createPublishedWalk(server, { host, status: 'draft' });
   const { walk: endedWalk } = await createEndedWalk(server, { host });
