@@ -1,9 +1,9 @@
-import type { AddressLookup, City, Page, Place, Point } from '@sidelight/contracts';
+import { MINUTE_MS, type AddressLookup, type City, type Page, type Place, type Point } from '@sidelight/contracts';
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDebouncedValue } from '../hooks/useDebouncedValue.ts';
 import { api } from './client.ts';
 
-const GEO_QUERY_OPTIONS = { staleTime: 60_000, meta: { isTransient: true } };
+const GEO_QUERY_OPTIONS = { staleTime: MINUTE_MS, meta: { isTransient: true } };
 
 async function fetchItems<Item>(url: string, params: object): Promise<Item[]> {
   return (await api.get<Page<Item>>(url, params)).items;

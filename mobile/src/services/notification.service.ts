@@ -49,6 +49,7 @@ export function openNotification({ id, kind, walkId, photoId }: NotificationRefe
 
   switch (kind) {
     case 'spot_requested':
+      return openScreen('Attendees', { walkId, tab: 'requested' });
     case 'participant_withdrew':
       return openScreen('Attendees', { walkId });
     case 'host_message':

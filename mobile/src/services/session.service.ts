@@ -8,11 +8,11 @@ import { getSessionToken, useSessionStore } from '../stores/sessionStore.ts';
 import { clearUserStores, loadUserStores } from '../stores/userStores.ts';
 import { albumService } from './album.service.ts';
 import { chatService } from './chat.service.ts';
+import type { FeatureService } from './featureService.ts';
 import { locationService } from './location.service.ts';
 import { milestoneService } from './milestone.service.ts';
 import { notificationService } from './notification.service.ts';
 import { queryRefreshService } from './queryRefresh.service.ts';
-import type { FeatureService } from './featureService.ts';
 import { openSocket } from './socket.service.ts';
 import { walkCacheService } from './walkCache.service.ts';
 

@@ -42,7 +42,7 @@ it('throttles the positions of a stationary phone', async () => {
   expect(requestSpy).toHaveBeenCalledTimes(2);
 });
 
-it('sends the next fix, and not the failed one, after a network error', async () => {
+it('does not resend a fix after a network error', async () => {
   const { requestSpy } = await createLockedSharer();
   requestSpy.mockRejectedValueOnce(new Error('Network Error'));
   await deliverLocations(createLocation({ lng: 11.95, ageMs: 10 * SECOND_MS }));
