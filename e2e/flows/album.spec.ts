@@ -80,6 +80,19 @@ test('a tap opens the full screen', async ({ openApp, backend }) => {
   await expect(getButton(page, 'Exit full screen')).toBeVisible();
 });
 
+test('a downward swipe closes the full screen', async ({ openApp, backend }) => {
+  const { page } = await openPhotoView(openApp, backend);
+  await pressButton(page, 'Full screen');
+  await getButton(page, 'Exit full screen').hover();
+
+  await page.mouse.move(195, 300);
+  await page.mouse.down();
+  await page.mouse.move(195, 600, { steps: 12 });
+  await page.mouse.up();
+
+  await expect(getButton(page, 'Photo options')).toBeVisible();
+});
+
 test('a double tap zooms in', async ({ openApp, backend }) => {
   const { pager, getImageWidth } = await openPhotoView(openApp, backend);
 

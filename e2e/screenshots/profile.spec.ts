@@ -81,7 +81,9 @@ test('another profile', async ({ openApp, backend }) => {
   await captureScreen(page, 'profile/menu');
 
   await page.getByRole('button', { name: 'Report Noor' }).click();
-  await page.getByRole('radio', { name: 'Spam or a scam' }).click();
+  await captureScreen(page, 'profile/report-reasons');
+
+  await pressButton(page, 'Spam or a scam');
   await captureScreen(page, 'profile/report');
 
   await failRequests(page, '**/reports');

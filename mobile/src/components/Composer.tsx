@@ -1,8 +1,6 @@
 import { formatCount, getTextLength } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { colors, radii, spacing } from '../config/theme.ts';
 import { useBottomPadding } from '../hooks/useBottomPadding.ts';
 import { AppText } from './AppText.tsx';
@@ -26,7 +24,7 @@ interface ComposerProps {
   isBusy?: boolean;
 }
 
-/** A growing text input with a send button. Place it last in a `KeyboardAvoidingView` that reaches the screen's bottom. */
+/** A growing text input with a send button. It is the last child of a `KeyboardAvoidingBody`. */
 export function Composer({
   label,
   placeholder,
@@ -36,18 +34,13 @@ export function Composer({
   onSend,
   isBusy,
 }: ComposerProps): ReactElement {
-  const bottomPadding = useBottomPadding();
-  const { progress } = useReanimatedKeyboardAnimation();
-  // The keyboard covers the home indicator, so the padding for it shrinks as the keyboard rises.
-  const paddingStyle = useAnimatedStyle(() => ({
-    paddingBottom: interpolate(progress.value, [0, 1], [bottomPadding, spacing.md]),
-  }));
+  const paddingBottom = useBottomPadding();
   const textLength = getTextLength(value);
   const remainingLength = maxLength - textLength;
   const isTooLong = remainingLength < 0;
 
   return (
-    <Animated.View style={[styles.composer, paddingStyle]}>
+    <View style={[styles.composer, { paddingBottom }]}>
       {remainingLength <= COUNTER_THRESHOLD && (
         <AppText
           aria-live="polite"
@@ -61,7 +54,7 @@ export function Composer({
       <View style={styles.row}>
         <View style={styles.field}>
           {/* This invisible copy sets the height, so that the field also resizes when `value` is set by code. */}
-          <AppText aria-hidden style={[styles.text, styles.sizer]}>
+          <AppText aria-hidden textBreakStrategy="simple" style={[styles.text, styles.sizer]}>
             {`${value}\u200B`}
           </AppText>
           <AppTextInput
@@ -84,7 +77,7 @@ export function Composer({
           style={styles.sendButton}
         />
       </View>
-    </Animated.View>
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useChatDraftStore } from './chatDraftStore.ts';
+import { useComposerDraftStore } from './composerDraftStore.ts';
 import { useDiscoverStore } from './discoverStore.ts';
 import { usePendingMessageStore } from './pendingMessageStore.ts';
 import { useSharingStore } from './sharingStore.ts';
@@ -11,7 +11,7 @@ interface UserStore {
 }
 
 const USER_STORES: UserStore[] = [
-  useChatDraftStore,
+  useComposerDraftStore,
   useDiscoverStore,
   usePendingMessageStore,
   useSharingStore,

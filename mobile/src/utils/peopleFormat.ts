@@ -1,7 +1,13 @@
-import { formatCount, type PublishedWalkSummary } from '@sidelight/contracts';
+import { formatCount, getFirstName, type PublishedWalkSummary, type UserSummary } from '@sidelight/contracts';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { formatDate } from './timeFormat.ts';
+
+/** "You", "Aiko" or "Deleted user". */
+export function formatShortName(user: UserSummary, viewerId: string): string {
+  if (user.id === viewerId) return 'You';
+  return user.isDeleted ? user.displayName : getFirstName(user.displayName);
+}
 
 /** "Aiko", "Aiko and Jon", "Aiko, Jon and Noor" or "Aiko, Jon and 2 others"; `names` is not empty. */
 export function formatNameList(names: string[]): string {

@@ -183,6 +183,36 @@ describe('Photo View', () => {
     expect([otherDraft, screen.getByLabelText('Comment').props.value]).toEqual(['', 'Print this']);
   });
 
+  it('keeps a draft after the screen is closed', async () => {
+    const { maya, photo } = await createAlbum();
+    await openPhoto(maya, photo);
+    await enterText('Comment', 'Print this');
+
+    await pressButton('Back');
+    await navigateTo('PhotoView', { walkId: photo.walkId, photoId: photo.id });
+
+    expect(await screen.findByDisplayValue('Print this')).toBeOnTheScreen();
+  });
+
+  it('empties the field once the comment is sent', async () => {
+    const { maya, photo } = await createAlbum();
+    await openPhoto(maya, photo);
+    await enterText('Comment', 'Print this');
+
+    await pressButton('Send');
+
+    await waitFor(() => expect(screen.getByLabelText('Comment')).toHaveDisplayValue(''));
+  });
+
+  it('leads to the album when it was opened directly', async () => {
+    const { maya, photo } = await createAlbum();
+    await openPhoto(maya, photo);
+
+    await pressButton('See the album');
+
+    expect(await screen.findByLabelText('Photo by Noor Haddad')).toBeOnTheScreen();
+  });
+
   it('moves to the next photo after the author deletes theirs', async () => {
     const { walk, maya } = await createAlbum();
     await openPhoto(maya, await createPhoto(maya, walk));

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MINUTE_MS } from '@sidelight/contracts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import {
   createMessage,
   createNumberedMessages,
@@ -25,9 +26,11 @@ import {
 import { createChat, openChat, sendChatMessage } from '../support/chatDriver.ts';
 import { setUpBackend } from '../support/testBackend.ts';
 
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
 // This allows 30 messages a minute.
 const backend = setUpBackend({ settings: { userRequestsPerMinute: 300 } });
-const STORAGE_KEYS = ['pendingMessages', 'chatDrafts'];
+const STORAGE_KEYS = ['pendingMessages', 'composerDrafts'];
 
 afterEach(closeTestSockets);
 
@@ -39,7 +42,7 @@ async function restartInChat(device, walk) {
 }
 
 function getShownTexts(pattern) {
-  return screen.getAllByText(pattern).map((element) => element.props.children.trim());
+  return screen.getAllByLabelText(pattern).map((bubble) => bubble.props.accessibilityLabel.match(pattern)[0]);
 }
 
 describe('the queue', () => {
@@ -141,7 +144,7 @@ describe('the history', () => {
     await setNetworkConnected(true);
 
     // The list is inverted, so its first row is the lowest on screen.
-    await waitFor(() => expect(getShownTexts(/^Message \d/)).toEqual(['Message 3', 'Message 2', 'Message 1']));
+    await waitFor(() => expect(getShownTexts(/Message \d/)).toEqual(['Message 3', 'Message 2', 'Message 1']));
   });
 
   it('applies a removal that was missed offline', async () => {
@@ -187,6 +190,38 @@ describe('the history', () => {
     await pressButton('Jon Reyes’s profile');
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'UserProfile', params: { userId: chat.host.id } });
+  });
+
+  it('opens a profile from a name', async () => {
+    const chat = await createChat(backend);
+    await createMessage(backend, chat.walk, chat.host, 'Welcome');
+    await openChat(backend, chat);
+
+    fireEvent.press(await screen.findByText('Jon Reyes'));
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'UserProfile', params: { userId: chat.host.id } });
+  });
+
+  it('opens a link in a message', async () => {
+    const chat = await createChat(backend);
+    await createMessage(backend, chat.walk, chat.host, 'The scans are at www.lab.example/roll.');
+    const device = await openChat(backend, chat);
+
+    fireEvent.press(await screen.findByText('www.lab.example/roll'));
+
+    expect(device.system.openUrl).toHaveBeenCalledWith('https://www.lab.example/roll');
+  });
+
+  it('copies a message after a long press', async () => {
+    const chat = await createChat(backend);
+    await createMessage(backend, chat.walk, chat.host, 'Haga Nygata 28');
+    await openChat(backend, chat);
+
+    fireEvent(await screen.findByText('Haga Nygata 28'), 'longPress');
+    await pressButton('Copy text');
+
+    await screen.findByText('Message copied.');
+    expect(setStringAsync).toHaveBeenCalledWith('Haga Nygata 28');
   });
 
   it('removes an own message after a long press', async () => {

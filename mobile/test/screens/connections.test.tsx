@@ -113,6 +113,19 @@ describe('one connection', () => {
     expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Album', params: { walkId: walk.id } });
   });
 
+  it('shows a new request on returning from the walk that the person hosts next', async () => {
+    const { maya, noor } = await createConnectedUsers(backend);
+    const { walk } = await createPublishedWalk(backend, { host: noor, title: 'Bridges after dark' });
+    await launchScreen(maya, 'ConnectionDetail', { userId: noor.id });
+    await pressButton(/^Bridges after dark/);
+    await maya.post(`/walks/${walk.id}/participations`);
+
+    await pressButton('Back');
+
+    const card = await screen.findByRole('button', { name: /^Bridges after dark/ });
+    await waitFor(() => expect(card).toHaveTextContent(/Requested/));
+  });
+
   it('invites the person in two taps', async () => {
     const { maya, noor } = await createConnectedUsers(backend);
     await createPublishedWalk(backend, { host: maya, title: 'Bridges after dark' });

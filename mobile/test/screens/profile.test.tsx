@@ -157,11 +157,22 @@ describe('a profile opened by id', () => {
 
     await pressButton('Report or block');
     await pressButton(/^Report Noor/);
-    await pressControl('radio', 'Spam or a scam');
+    await pressButton('Spam or a scam');
     await pressButton('Send report');
 
     expect(await screen.findByText('Report sent. Thanks for telling us.')).toBeOnTheScreen();
   });
+});
+
+it('opens a profile from the list of blocked people', async () => {
+  const { maya, noor } = await createConnectedUsers(backend);
+  await createBlock(backend, maya, noor);
+  await launchApp(backend, { user: maya });
+  await navigateTo('BlockedUsers');
+
+  await pressButton(/^Noor Haddad/);
+
+  expect(await screen.findByText('You blocked Noor')).toBeOnTheScreen();
 });
 
 it('unblocks someone from the list of blocked people', async () => {

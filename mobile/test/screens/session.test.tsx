@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createLiveWalk } from '../../../backend/test/support/factories.ts';
 import { startSharing } from '../../src/services/locationSharing.service.ts';
 import { signOut } from '../../src/services/session.service.ts';
-import { setChatDraft } from '../../src/stores/chatDraftStore.ts';
+import { setComposerDraft } from '../../src/stores/composerDraftStore.ts';
 import { selectCity } from '../../src/stores/discoverStore.ts';
 import { enqueueMessage, usePendingMessageStore } from '../../src/stores/pendingMessageStore.ts';
 import { useSessionStore } from '../../src/stores/sessionStore.ts';
@@ -26,7 +26,7 @@ it('leaves none of the user’s data in storage after signing out', async () => 
   await act(async () => {
     await startSharing(publishedWalk, true);
     enqueueMessage(walk.id, 'Queued');
-    setChatDraft(walk.id, 'Typed');
+    setComposerDraft(walk.id, 'Typed');
     enqueueUploads(walk.id, [device.photos.createPickedPhoto()]);
     selectCity({ name: 'Tromsø', lat: 69.65, lng: 18.96 });
   });

@@ -4,7 +4,6 @@ import {
   REPORT_REASON_LABELS,
   REPORT_REASONS,
   reportInputSchema,
-  type FieldErrors,
   type ReportReason,
   type ReportTargetType,
 } from '@sidelight/contracts';
@@ -12,15 +11,24 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSendReport } from '../../api/reports.ts';
 import { getErrorMessage } from '../../api/requestError.ts';
-import { sizes, spacing } from '../../config/theme.ts';
+import { spacing } from '../../config/theme.ts';
 import { showSuccessToast } from '../../stores/toastStore.ts';
 import { AppText } from '../AppText.tsx';
 import { Button } from '../Button.tsx';
 import { FieldError } from '../FieldError.tsx';
-import { Icon } from '../Icon.tsx';
+import type { IconName } from '../Icon.tsx';
+import { IconTile } from '../IconTile.tsx';
+import { ListRow } from '../ListRow.tsx';
 import { Sheet } from '../Sheet.tsx';
 import { TextField } from '../TextField.tsx';
-import { Touchable } from '../Touchable.tsx';
+
+const REASON_ICONS: Record<ReportReason, IconName> = {
+  harassment: 'hand-left-outline',
+  inappropriate: 'eye-off-outline',
+  safety: 'shield-outline',
+  spam: 'megaphone-outline',
+  other: 'ellipsis-horizontal',
+};
 
 interface ReportSheetProps {
   targetType: ReportTargetType;
@@ -45,19 +53,14 @@ export function ReportSheet(props: ReportSheetProps): ReactElement {
 
 // The form's state lives inside the sheet's portal. State above it would reach the text input one render late.
 function ReportForm({ targetType, targetId, onClose }: ReportSheetProps): ReactElement {
-  const [reason, setReason] = useState<ReportReason>();
+  const [reason, setReason] = useState<ReportReason | null>(null);
   const [details, setDetails] = useState('');
-  const [fieldErrors, setFieldErrors] = useState<FieldErrors>({});
+  const [detailsError, setDetailsError] = useState<string>();
   const report = useSendReport();
-
-  function selectReason(selectedReason: ReportReason): void {
-    setReason(selectedReason);
-    setFieldErrors({});
-  }
 
   function submitReport(): void {
     const result = reportInputSchema.safeParse({ targetType, targetId, reason, details });
-    setFieldErrors(result.success ? {} : getFieldErrors(result.error));
+    setDetailsError(result.success ? undefined : getFieldErrors(result.error).details);
     if (!result.success) return;
     report.mutate(result.data, {
       onSuccess: () => {
@@ -67,38 +70,30 @@ function ReportForm({ targetType, targetId, onClose }: ReportSheetProps): ReactE
     });
   }
 
+  // The reasons and the text field are separate steps, because together they do not fit above the keyboard.
+  if (reason === null) return <ReasonList onSelect={setReason} />;
   return (
     <>
-      <View role="radiogroup" aria-label="Reason">
-        {REPORT_REASONS.map((option) => (
-          <Touchable
-            key={option}
-            role="radio"
-            aria-checked={option === reason}
-            aria-label={REPORT_REASON_LABELS[option]}
-            pressedScale={0.98}
-            onPress={() => selectReason(option)}
-            style={styles.reason}
-          >
-            <Icon
-              name={option === reason ? 'radio-button-on' : 'radio-button-off'}
-              size={24}
-              color={option === reason ? 'primaryTint' : 'secondaryText'}
-            />
-            <AppText variant="strong" style={styles.reasonLabel}>
-              {REPORT_REASON_LABELS[option]}
-            </AppText>
-          </Touchable>
-        ))}
-      </View>
-      <FieldError message={fieldErrors.reason} />
+      <ListRow
+        leading={<IconTile icon={REASON_ICONS[reason]} color="primaryTint" />}
+        title={REPORT_REASON_LABELS[reason]}
+        trailing={
+          <Button
+            label="Change"
+            accessibilityLabel="Change reason"
+            variant="link"
+            size="small"
+            onPress={() => setReason(null)}
+          />
+        }
+      />
       <TextField
         label="What happened?"
         isOptional
         multiline
         value={details}
         lengthLimit={MAX_REPORT_DETAILS_LENGTH}
-        error={fieldErrors.details}
+        error={detailsError}
         onChangeText={setDetails}
       />
       <FieldError message={report.isError ? getErrorMessage(report.error) : undefined} />
@@ -107,8 +102,22 @@ function ReportForm({ targetType, targetId, onClose }: ReportSheetProps): ReactE
   );
 }
 
+function ReasonList({ onSelect }: { onSelect: (reason: ReportReason) => void }): ReactElement {
+  return (
+    <View>
+      {REPORT_REASONS.map((reason) => (
+        <ListRow
+          key={reason}
+          leading={<IconTile icon={REASON_ICONS[reason]} />}
+          title={REPORT_REASON_LABELS[reason]}
+          hasChevron
+          onPress={() => onSelect(reason)}
+        />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   introduction: { gap: spacing.xs },
-  reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
-  reasonLabel: { flex: 1 },
 });

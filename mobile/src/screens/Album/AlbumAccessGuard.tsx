@@ -1,14 +1,10 @@
 import { isWalkMember, type PublishedWalk } from '@sidelight/contracts';
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 import { useWalk } from '../../api/walks.ts';
-import { Button } from '../../components/Button.tsx';
-import { EmptyState } from '../../components/EmptyState.tsx';
 import { ErrorState } from '../../components/ErrorState.tsx';
+import { FallbackScreen } from '../../components/FallbackScreen.tsx';
+import { MembersOnlyState } from '../../components/people/MembersOnlyState.tsx';
 import { getUsableData } from '../../components/QueryContent.tsx';
-import { Screen } from '../../components/Screen.tsx';
-import { ScreenHeader } from '../../components/ScreenHeader.tsx';
-import { useAppNavigation } from '../../navigation/routes.ts';
 
 interface AlbumAccessGuardProps {
   walkId: string;
@@ -19,7 +15,6 @@ interface AlbumAccessGuardProps {
 
 /** Renders `children` while the user is a member of the walk, so that cached photos go when the membership does. */
 export function AlbumAccessGuard({ walkId, skeleton, children }: AlbumAccessGuardProps): ReactElement {
-  const navigation = useAppNavigation();
   const walkQuery = useWalk(walkId);
   const walk = getUsableData(walkQuery);
 
@@ -28,29 +23,10 @@ export function AlbumAccessGuard({ walkId, skeleton, children }: AlbumAccessGuar
   return (
     <FallbackScreen title="Album">
       {walk ? (
-        <EmptyState
-          picture="lock-closed"
-          title="This album is private"
-          message="Only people with a spot on the walk can see its photos."
-        >
-          <Button label="See the walk" variant="secondary" onPress={() => navigation.popTo('WalkDetail', { walkId })} />
-        </EmptyState>
+        <MembersOnlyState walkId={walkId} subject="album" />
       ) : (
         <ErrorState error={walkQuery.error} onRetry={() => void walkQuery.refetch()} />
       )}
     </FallbackScreen>
   );
 }
-
-export function FallbackScreen({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  return (
-    <Screen>
-      <ScreenHeader title={title} />
-      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-    </Screen>
-  );
-}
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: 64 },
-});

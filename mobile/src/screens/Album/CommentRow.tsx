@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
 import { Avatar } from '../../components/Avatar.tsx';
 import { Icon } from '../../components/Icon.tsx';
+import { LinkedText } from '../../components/people/LinkedText.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { sizes, spacing } from '../../config/theme.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
@@ -21,11 +22,11 @@ export function CommentRow({ comment: { author, body, createdAt }, now, onOpenMe
 
   return (
     <View style={styles.row}>
-      <Touchable aria-label={`Profile of ${author.displayName}`} onPress={openProfile} style={styles.control}>
+      <Touchable aria-label={`${author.displayName}’s profile`} onPress={openProfile} style={styles.control}>
         <Avatar user={author} size={32} />
       </Touchable>
-      <View accessible style={styles.text}>
-        <View style={styles.heading}>
+      <View style={styles.text}>
+        <View accessible style={styles.heading}>
           <AppText variant="caption" weight="semibold" numberOfLines={1} onPress={openProfile} style={styles.name}>
             {author.displayName}
           </AppText>
@@ -34,7 +35,7 @@ export function CommentRow({ comment: { author, body, createdAt }, now, onOpenMe
           </AppText>
         </View>
         <AppText color={body === null ? 'secondaryText' : 'bodyText'}>
-          {body ?? 'Hidden because you blocked this person.'}
+          <LinkedText text={body ?? 'Hidden because you blocked this person.'} />
         </AppText>
       </View>
       <Touchable

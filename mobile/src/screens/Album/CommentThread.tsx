@@ -1,41 +1,34 @@
-import {
-  formatCount,
-  MAX_COMMENT_LENGTH,
-  type Photo,
-  type PhotoComment,
-  type PublishedWalk,
-} from '@sidelight/contracts';
+import { useIsFocused } from '@react-navigation/native';
+import { formatCount, type Photo, type PhotoComment, type PublishedWalk } from '@sidelight/contracts';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { useComments, useDeleteComment } from '../../api/album.ts';
 import { getPagedItems, type PagedQuery } from '../../api/pagedQuery.ts';
 import { getErrorMessage } from '../../api/requestError.ts';
 import { AppText } from '../../components/AppText.tsx';
-import { BottomBar } from '../../components/BottomBar.tsx';
-import { Button } from '../../components/Button.tsx';
-import { Composer } from '../../components/Composer.tsx';
-import { Icon } from '../../components/Icon.tsx';
-import { Notice } from '../../components/Notice.tsx';
+import { KeyboardAvoidingBody } from '../../components/KeyboardAvoidingBody.tsx';
 import { loadNextPage, NextPageStatus } from '../../components/PagedList.tsx';
+import { ReadOnlyBar } from '../../components/people/ReadOnlyBar.tsx';
+import { RetryNotice } from '../../components/RetryNotice.tsx';
 import { RowListSkeleton } from '../../components/Skeleton.tsx';
 import { spacing } from '../../config/theme.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import { useRefreshControl } from '../../hooks/useRefreshControl.tsx';
+import { CommentComposer } from './CommentComposer.tsx';
 import { CommentRow } from './CommentRow.tsx';
-import type { CommentDrafts } from './useCommentDrafts.ts';
 import { useContentMenu } from './useContentMenu.tsx';
 
 interface CommentThreadProps {
   walk: PublishedWalk;
   photo: Photo;
-  drafts: CommentDrafts;
   /** Scrolls with the comments, above them. */
   header: ReactElement;
 }
 
-export function CommentThread({ walk, photo, drafts, header }: CommentThreadProps): ReactElement {
+export function CommentThread({ walk, photo, header }: CommentThreadProps): ReactElement {
   const now = useCurrentTime();
+  const isFocused = useIsFocused();
   const query = useComments(photo.id);
   const refreshControl = useRefreshControl(query.refetch);
   const deleteComment = useDeleteComment(walk.id);
@@ -51,15 +44,12 @@ export function CommentThread({ walk, photo, drafts, header }: CommentThreadProp
   const followedPhotoId = useRef<string | null>(null);
 
   // The keyboard leaves little of the list in view, and that part should be the latest comments.
+  // React Native's own event precedes the keyboard's animation on Android, when the list still has its full height.
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => listRef.current?.scrollToEnd());
+    if (!isFocused) return;
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => listRef.current?.scrollToEnd());
     return () => subscription.remove();
-  }, []);
-
-  function sendComment(): void {
-    followedPhotoId.current = photo.id;
-    drafts.sendDraft(photo);
-  }
+  }, [isFocused]);
 
   function handleContentSizeChange(_width: number, height: number): void {
     if (followedPhotoId.current === photo.id) listRef.current?.scrollToOffset({ offset: height });
@@ -67,7 +57,7 @@ export function CommentThread({ walk, photo, drafts, header }: CommentThreadProp
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.flexible}>
+    <KeyboardAvoidingBody>
       <FlatList
         ref={listRef}
         data={getPagedItems(query.data)}
@@ -95,25 +85,12 @@ export function CommentThread({ walk, photo, drafts, header }: CommentThreadProp
         keyboardShouldPersistTaps="handled"
       />
       {walk.status === 'cancelled' ? (
-        <BottomBar>
-          <Icon name="lock-closed" size={16} color="secondaryText" />
-          <AppText variant="caption" color="secondaryText" style={styles.flexible}>
-            This walk was cancelled, so comments are closed.
-          </AppText>
-        </BottomBar>
+        <ReadOnlyBar reason="This walk was cancelled, so comments are closed." />
       ) : (
-        <Composer
-          label="Comment"
-          placeholder="Add a comment"
-          value={drafts.getDraft(photo)}
-          maxLength={MAX_COMMENT_LENGTH}
-          onChangeText={(text) => drafts.setDraft(photo, text)}
-          onSend={sendComment}
-          isBusy={drafts.isSending}
-        />
+        <CommentComposer photo={photo} onSend={() => (followedPhotoId.current = photo.id)} />
       )}
       {menu.sheet}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingBody>
   );
 }
 
@@ -127,21 +104,12 @@ function CommentListStatus({
   if (commentCount > 0 && query.isFetching)
     return <RowListSkeleton rowCount={Math.min(commentCount, 3)} pictureSize={32} />;
   if (commentCount > 0 && query.error) {
-    return (
-      <Notice
-        icon="alert-circle"
-        color="warning"
-        title="Comments didn’t load"
-        message={getErrorMessage(query.error)}
-        action={<Button label="Retry" variant="secondary" size="small" onPress={() => void query.refetch()} />}
-      />
-    );
+    return <RetryNotice title="Comments didn’t load" message={getErrorMessage(query.error)} onRetry={query.refetch} />;
   }
   return <AppText color="secondaryText">No comments yet.</AppText>;
 }
 
 const styles = StyleSheet.create({
-  flexible: { flex: 1 },
   heading: { paddingHorizontal: spacing.gutter, paddingTop: spacing.gutter, paddingBottom: spacing.xs },
   status: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   footer: { paddingBottom: spacing.md },

@@ -4,10 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
-import { colors, radii, spacing } from '../../config/theme.ts';
+import { Touchable } from '../../components/Touchable.tsx';
+import { colors, radii, sizes, spacing } from '../../config/theme.ts';
 import { useBottomPadding } from '../../hooks/useBottomPadding.ts';
 import { useHardwareBack } from '../../hooks/useHardwareBack.ts';
+import { useAppNavigation } from '../../navigation/routes.ts';
 import { PhotoPager, type PhotoSequence } from './PhotoPager.tsx';
+import { SwipeDownDismissal } from './SwipeDownDismissal.tsx';
 
 interface FullScreenPhotoProps {
   sequence: PhotoSequence;
@@ -23,12 +26,20 @@ export function FullScreenPhoto({ sequence, positionLabel, onClose }: FullScreen
   const { top } = useSafeAreaInsets();
   const bottom = useBottomPadding();
   const [hasControls, setHasControls] = useState(true);
+  const navigation = useAppNavigation();
   useHardwareBack(onClose);
+
+  function openProfile(): void {
+    onClose();
+    navigation.navigate('UserProfile', { userId: photo.author.id });
+  }
 
   return (
     <View style={styles.screen}>
       <StatusBar style="light" hidden={!hasControls} />
-      <PhotoPager sequence={sequence} viewport={{ width, height }} onPress={() => setHasControls(!hasControls)} />
+      <SwipeDownDismissal onDismiss={onClose}>
+        <PhotoPager sequence={sequence} viewport={{ width, height }} onPress={() => setHasControls(!hasControls)} />
+      </SwipeDownDismissal>
       {hasControls && (
         <>
           <IconButton
@@ -46,7 +57,7 @@ export function FullScreenPhoto({ sequence, positionLabel, onClose }: FullScreen
               isDisabled={!previousPhoto}
               onPress={() => previousPhoto && onSelect(previousPhoto.id)}
             />
-            <View style={styles.caption}>
+            <Touchable accessibilityHint="Opens their profile" onPress={openProfile} style={styles.caption}>
               <AppText variant="label" numberOfLines={1} isCentered>
                 {photo.author.displayName}
               </AppText>
@@ -55,7 +66,7 @@ export function FullScreenPhoto({ sequence, positionLabel, onClose }: FullScreen
                   {positionLabel}
                 </AppText>
               )}
-            </View>
+            </Touchable>
             <IconButton
               icon="chevron-forward"
               label="Next photo"
@@ -84,6 +95,8 @@ const styles = StyleSheet.create({
   },
   caption: {
     flexShrink: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radii.round,

@@ -1,10 +1,11 @@
-import { getFirstName, type Photographer } from '@sidelight/contracts';
+import type { Photographer } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar.tsx';
 import { Chip } from '../../components/Chip.tsx';
 import { spacing } from '../../config/theme.ts';
 import { useCurrentUser } from '../../stores/sessionStore.ts';
+import { formatShortName } from '../../utils/peopleFormat.ts';
 
 interface PhotographerFilterProps {
   photographers: Photographer[];
@@ -28,7 +29,7 @@ export function PhotographerFilter({ photographers, selectedId, onSelect }: Phot
         }
         renderItem={({ item: { user, photoCount } }) => (
           <Chip
-            label={user.id === viewer.id ? 'You' : getFirstName(user.displayName)}
+            label={formatShortName(user, viewer.id)}
             leading={<Avatar user={user} size={26} />}
             count={photoCount}
             isSelected={user.id === selectedId}

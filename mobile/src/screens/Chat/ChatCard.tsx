@@ -1,4 +1,4 @@
-import { getFirstName, type Message, type WalkSummary } from '@sidelight/contracts';
+import type { Message, WalkSummary } from '@sidelight/contracts';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,10 +10,10 @@ import { Icon } from '../../components/Icon.tsx';
 import { gradients, radii, sizes, spacing } from '../../config/theme.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useCurrentUser } from '../../stores/sessionStore.ts';
+import { formatShortName } from '../../utils/peopleFormat.ts';
 
 function formatPreview({ user, body }: Message, viewerId: string): string {
-  const authorName = user.isDeleted ? user.displayName : getFirstName(user.displayName);
-  return `${user.id === viewerId ? 'You' : authorName}: ${body}`.replace(/\s+/g, ' ');
+  return `${formatShortName(user, viewerId)}: ${body}`.replace(/\s+/g, ' ');
 }
 
 /** Fills its share of a row on Walk Detail. For members only. */

@@ -1,12 +1,13 @@
 import { isWalkMember } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useMessageHistory, type MessageHistory } from '../../api/messages.ts';
 import { isAccessRefusal } from '../../api/requestError.ts';
 import { useWalk } from '../../api/walks.ts';
 import { Divider } from '../../components/Divider.tsx';
 import { ErrorState } from '../../components/ErrorState.tsx';
+import { KeyboardAvoidingBody } from '../../components/KeyboardAvoidingBody.tsx';
+import { MembersOnlyState } from '../../components/people/MembersOnlyState.tsx';
 import { getUsableData } from '../../components/QueryContent.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { spacing } from '../../config/theme.ts';
@@ -15,7 +16,6 @@ import { useIsOffline } from '../../stores/connectivityStore.ts';
 import { ChatHeader } from './ChatHeader.tsx';
 import { ChatSkeleton } from './ChatSkeleton.tsx';
 import { Conversation } from './Conversation.tsx';
-import { MembersOnlyState } from './MembersOnlyState.tsx';
 
 /** Lets a member write offline in a chat that this phone has never loaded. */
 const UNLOADED_HISTORY: MessageHistory = { messages: [], hasOlderMessages: true, readSequenceNumber: 0 };
@@ -34,7 +34,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   }
 
   function renderFallback(): ReactElement {
-    if (walk && !isWalkMember(walk)) return <MembersOnlyState walkId={walk.id} />;
+    if (walk && !isWalkMember(walk)) return <MembersOnlyState walkId={walk.id} subject="chat" />;
     const error = walk ? historyQuery.error : walkQuery.error;
     return error ? <ErrorState error={error} onRetry={refetchQueries} /> : <ChatSkeleton />;
   }
@@ -43,18 +43,17 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
     <Screen>
       <ChatHeader walk={walk} />
       <Divider />
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.body}>
+      <KeyboardAvoidingBody>
         {walk && history && isWalkMember(walk) ? (
           <Conversation walk={walk} history={history} />
         ) : (
           <ScrollView contentContainerStyle={styles.fallback}>{renderFallback()}</ScrollView>
         )}
-      </KeyboardAvoidingView>
+      </KeyboardAvoidingBody>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
   fallback: { flexGrow: 1, paddingHorizontal: spacing.gutter },
 });

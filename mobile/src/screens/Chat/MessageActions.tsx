@@ -1,10 +1,13 @@
 import type { Message } from '@sidelight/contracts';
+import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useRemoveMessage } from '../../api/messages.ts';
 import { ConfirmSheet } from '../../components/ConfirmSheet.tsx';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet.tsx';
 import { ReportSheet } from '../../components/people/ReportSheet.tsx';
 import { useAppNavigation } from '../../navigation/routes.ts';
+import { showErrorToast, showSuccessToast } from '../../stores/toastStore.ts';
+import { findUrls, openExternalUrl } from '../../utils/links.ts';
 import { getMessageText } from './MessageBubble.tsx';
 
 export interface MessageSelection {
@@ -17,6 +20,20 @@ interface MessageActionsProps {
   viewerId: string;
   hostId: string;
   onChange: (selection: MessageSelection | null) => void;
+}
+
+function copyText(text: string): void {
+  setStringAsync(text).then(() => showSuccessToast('Message copied.'), showErrorToast);
+}
+
+/** A screen reader treats a bubble as one button, so the menu offers its links too. */
+function createTextItems(text: string): MenuItem[] {
+  const linkItems = [...new Set(findUrls(text))].map((url): MenuItem => ({
+    icon: 'open-outline',
+    label: url,
+    onPress: () => openExternalUrl(url),
+  }));
+  return [...linkItems, { icon: 'copy-outline', label: 'Copy text', onPress: () => copyText(text) }];
 }
 
 /** The menu that a long press opens, and the sheets that follow from it. */
@@ -44,7 +61,7 @@ export function MessageActions({ selection, viewerId, hostId, onChange }: Messag
     );
   }
 
-  const items: MenuItem[] = [];
+  const items = message.body === null ? [] : createTextItems(message.body);
   if (!isOwn && !message.user.isDeleted) {
     items.push({
       icon: 'person-outline',

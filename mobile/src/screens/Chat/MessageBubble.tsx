@@ -1,15 +1,18 @@
 import type { Message } from '@sidelight/contracts';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
-import { colors, gradients } from '../../config/theme.ts';
+import { LinkedText } from '../../components/people/LinkedText.tsx';
+import { colors, gradients, MAX_FONT_SCALE, spacing } from '../../config/theme.ts';
 import { playPressHaptic } from '../../utils/haptics.ts';
 import { formatTime } from '../../utils/timeFormat.ts';
 import { bubbleStyles, JOINED_CORNER_RADIUS } from './bubbleStyles.ts';
 
-/** A non-breaking space as wide as a digit. */
-const FIGURE_SPACE = '\u2007';
+/** The average width of a character of the time, at the default text size. */
+const TIME_CHARACTER_WIDTH = 6.4;
+/** Hebrew, Arabic and the other scripts whose last line ends on the left. */
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF]/;
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate', label: 'Show options' }];
 
@@ -30,8 +33,7 @@ export function MessageBubble({ message, isOwn, isFirstInGroup, hasTime, onSelec
   const hasGradient = isOwn && !isPlaceholder;
   const text = getMessageText(message);
   const time = formatTime(message.sentAt);
-  // The time is drawn over the end of the last line. These spaces reserve its width, and wrap if the line is full.
-  const timeSpacer = hasTime ? ` ${FIGURE_SPACE.repeat(Math.ceil(time.length * 0.75))}` : '';
+  const isTimeInline = hasTime && !RIGHT_TO_LEFT_PATTERN.test(text);
 
   function selectMessage(): void {
     playPressHaptic();
@@ -59,14 +61,31 @@ export function MessageBubble({ message, isOwn, isFirstInGroup, hasTime, onSelec
       {hasGradient && (
         <LinearGradient colors={gradients.ownMessage} start={[0, 0]} end={[1, 1]} style={StyleSheet.absoluteFill} />
       )}
-      <AppText color={isPlaceholder ? 'secondaryText' : 'text'}>{text + timeSpacer}</AppText>
+      <AppText color={isPlaceholder ? 'secondaryText' : 'text'}>
+        <LinkedText text={text} onLongPress={selectMessage} />
+        {isTimeInline && <TimeSpacer time={time} />}
+      </AppText>
       {hasTime && (
-        <AppText variant="badge" weight="medium" color={hasGradient ? 'text' : 'secondaryText'} style={styles.time}>
+        <AppText
+          variant="badge"
+          weight="medium"
+          color={hasGradient ? 'text' : 'secondaryText'}
+          style={[styles.time, isTimeInline && styles.inlineTime]}
+        >
           {time}
         </AppText>
       )}
     </Pressable>
   );
+}
+
+/**
+ * Reserves the end of the last line, over which the time is drawn, and wraps when that line is full. It is an inline
+ * view, because a text engine may let trailing spaces overflow a line instead of wrapping them.
+ */
+function TimeSpacer({ time }: { time: string }): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return <View style={{ width: time.length * TIME_CHARACTER_WIDTH * fontScale + spacing.sm, height: 1 }} />;
 }
 
 const styles = StyleSheet.create({
@@ -80,5 +99,6 @@ const styles = StyleSheet.create({
   joinedIncoming: { borderTopLeftRadius: JOINED_CORNER_RADIUS },
   placeholder: { borderWidth: 1, borderColor: colors.borderStrong, backgroundColor: colors.background },
   pressed: { opacity: 0.8 },
-  time: { position: 'absolute', right: 14, bottom: 9, fontSize: 11 },
+  time: { alignSelf: 'flex-end', fontSize: 11 },
+  inlineTime: { position: 'absolute', right: 14, bottom: 9 },
 });

@@ -42,9 +42,17 @@ export const MessageRow = memo(function MessageRow({
 });
 
 function AuthorName({ user, isHost }: { user: UserSummary; isHost: boolean }): ReactElement {
+  const navigation = useAppNavigation();
   return (
     <View style={styles.author}>
-      <AppText variant="badge" weight="semibold" color="secondaryText" numberOfLines={1} style={styles.name}>
+      <AppText
+        variant="badge"
+        weight="semibold"
+        color="secondaryText"
+        numberOfLines={1}
+        onPress={user.isDeleted ? undefined : () => navigation.navigate('UserProfile', { userId: user.id })}
+        style={styles.name}
+      >
         {user.displayName}
       </AppText>
       {isHost && (

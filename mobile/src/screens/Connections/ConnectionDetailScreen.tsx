@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useConnection, useSharedWalks } from '../../api/connections.ts';
 import { getPagedItems } from '../../api/pagedQuery.ts';
+import { FallbackScreen } from '../../components/FallbackScreen.tsx';
 import { OfflineBanner } from '../../components/OfflineBanner.tsx';
 import { loadNextPage, NextPageStatus } from '../../components/PagedList.tsx';
 import { PersonMenuButton } from '../../components/people/PersonMenuButton.tsx';
@@ -12,6 +13,7 @@ import { Screen } from '../../components/Screen.tsx';
 import { ScreenHeader } from '../../components/ScreenHeader.tsx';
 import { spacing } from '../../config/theme.ts';
 import { useBottomPadding } from '../../hooks/useBottomPadding.ts';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus.ts';
 import { useRefreshControl } from '../../hooks/useRefreshControl.tsx';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { ConnectionBackdrop } from './ConnectionBackdrop.tsx';
@@ -33,13 +35,14 @@ export function ConnectionDetailScreen({ navigation, route }: ScreenProps<'Conne
   const refreshControl = useRefreshControl((options) =>
     Promise.all([connectionQuery.refetch(options), walksQuery.refetch(options)]),
   );
+  useRefetchOnFocus(connectionQuery.refetch);
+  useRefetchOnFocus(walksQuery.refetch);
 
   if (!connection) {
     return (
-      <Screen>
-        <ScreenHeader title="Connection" />
+      <FallbackScreen title="Connection">
         <QueryFallback query={connectionQuery} skeleton={<ConnectionDetailSkeleton />} />
-      </Screen>
+      </FallbackScreen>
     );
   }
 

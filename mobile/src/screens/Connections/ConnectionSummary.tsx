@@ -7,6 +7,7 @@ import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
 import { Divider } from '../../components/Divider.tsx';
 import { Icon } from '../../components/Icon.tsx';
+import { Bio } from '../../components/people/Bio.tsx';
 import { createCountFigure, FigureTiles } from '../../components/people/FigureTiles.tsx';
 import { FlairTags, hasFlair } from '../../components/people/FlairTags.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
@@ -23,6 +24,7 @@ import { NextWalkCard } from './NextWalkCard.tsx';
 /** Everything above the timeline of a connection. */
 export function ConnectionSummary({ connection }: { connection: ConnectionDetail }): ReactElement {
   const { user, sharedWalkCount, sharedDistanceM, sharedPhotoCount, firstWalk, hostedWalks } = connection;
+  const navigation = useAppNavigation();
   const currentUser = useCurrentUser();
   const [isInviteSheetOpen, setIsInviteSheetOpen] = useState(false);
   const firstName = getFirstName(user.displayName);
@@ -31,9 +33,14 @@ export function ConnectionSummary({ connection }: { connection: ConnectionDetail
     <View style={styles.summary}>
       <View style={styles.avatars}>
         {[currentUser, user].map((person) => (
-          <View key={person.id} style={styles.avatarRing}>
+          <Touchable
+            key={person.id}
+            aria-label={`${person.displayName}’s profile`}
+            onPress={() => navigation.navigate('UserProfile', { userId: person.id })}
+            style={styles.avatarRing}
+          >
             <Avatar user={person} size={96} />
-          </View>
+          </Touchable>
         ))}
       </View>
       <View style={styles.headline}>
@@ -78,7 +85,7 @@ function ProfileCard({ connection: { user, bio, flair } }: { connection: Connect
     <Card isPadded={false}>
       {(bio !== '' || hasFlair(flair)) && (
         <View style={styles.about}>
-          {bio !== '' && <AppText color="bodyText">{bio}</AppText>}
+          <Bio text={bio} />
           <FlairTags flair={flair} />
           <Divider />
         </View>

@@ -6,13 +6,13 @@ import {
   type WalkInvitations,
 } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSendInvitations } from '../../api/invitations.ts';
 import { getPagedItems } from '../../api/pagedQuery.ts';
 import { BottomBar } from '../../components/BottomBar.tsx';
 import { Button } from '../../components/Button.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
+import { KeyboardAvoidingBody } from '../../components/KeyboardAvoidingBody.tsx';
 import { PagedList } from '../../components/PagedList.tsx';
 import { SearchField } from '../../components/SearchField.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
@@ -63,18 +63,20 @@ export function InviteForm({ walk, invitations }: { walk: PublishedWalk; invitat
 
   if (hasNoConnections && groupUsers.length === 0) {
     return (
-      <EmptyState
-        picture="paper-plane"
-        title="Nobody to invite yet"
-        message="You can invite people you’ve walked with. Until then, send friends the link."
-      >
-        <Button label="Share the link" icon="share-outline" onPress={() => shareWalk(walk)} />
-      </EmptyState>
+      <ScrollView contentContainerStyle={styles.emptyContent}>
+        <EmptyState
+          picture="paper-plane"
+          title="Nobody to invite yet"
+          message="You can invite people you’ve walked with. Until then, send friends the link."
+        >
+          <Button label="Share the link" icon="share-outline" onPress={() => shareWalk(walk)} />
+        </EmptyState>
+      </ScrollView>
     );
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.form}>
+    <KeyboardAvoidingBody>
       <SearchField {...searchFieldProps} style={styles.searchField} />
       <PagedList
         key={query}
@@ -111,7 +113,7 @@ export function InviteForm({ walk, invitations }: { walk: PublishedWalk; invitat
           style={styles.submitButton}
         />
       </BottomBar>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingBody>
   );
 }
 
@@ -133,7 +135,7 @@ function GroupHeader({ users, selection }: { users: UserSummary[]; selection: In
 }
 
 const styles = StyleSheet.create({
-  form: { flex: 1 },
+  emptyContent: { flexGrow: 1 },
   searchField: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
   connectionsHeader: { marginTop: spacing.xl, marginBottom: spacing.xs },
   submitButton: { flex: 1 },

@@ -5,8 +5,9 @@ import { useWalkInvitations } from '../../api/invitations.ts';
 import { useWalk } from '../../api/walks.ts';
 import { Button } from '../../components/Button.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
+import { FallbackScreen } from '../../components/FallbackScreen.tsx';
 import { OfflineBanner } from '../../components/OfflineBanner.tsx';
-import { getUsableData, QueryContent } from '../../components/QueryContent.tsx';
+import { getUsableData, QueryFallback } from '../../components/QueryContent.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { ScreenHeader } from '../../components/ScreenHeader.tsx';
 import { RowListSkeleton } from '../../components/Skeleton.tsx';
@@ -15,38 +16,51 @@ import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { InviteForm } from './InviteForm.tsx';
 
+const TITLE = 'Invite people';
+
 export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>): ReactElement {
   const walkQuery = useWalk(route.params.walkId);
   const invitationsQuery = useWalkInvitations(route.params.walkId);
   const now = useCurrentTime();
-  const skeleton = (
-    <View style={styles.skeleton}>
-      <RowListSkeleton rowCount={8} />
-    </View>
-  );
+  const walk = getUsableData(walkQuery);
+  const invitations = getUsableData(invitationsQuery);
+
+  if (walk && getWalkPhase(walk, now) !== 'upcoming') {
+    return (
+      <FallbackScreen title={TITLE} subtitle={walk.title}>
+        <EmptyState
+          picture="time"
+          title="Invitations are closed"
+          message="You can only invite people to an upcoming walk."
+        >
+          <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
+        </EmptyState>
+      </FallbackScreen>
+    );
+  }
+
+  if (walk?.status !== 'published' || !invitations) {
+    return (
+      <FallbackScreen title={TITLE} subtitle={walk?.title}>
+        <QueryFallback query={walk ? invitationsQuery : walkQuery} skeleton={<InviteSkeleton />} />
+      </FallbackScreen>
+    );
+  }
 
   return (
     <Screen>
-      <ScreenHeader title="Invite people" subtitle={getUsableData(walkQuery)?.title} />
+      <ScreenHeader title={TITLE} subtitle={walk.title} />
       <OfflineBanner />
-      <QueryContent query={walkQuery} skeleton={skeleton}>
-        {(walk) =>
-          walk.status === 'published' && getWalkPhase(walk, now) === 'upcoming' ? (
-            <QueryContent query={invitationsQuery} skeleton={skeleton}>
-              {(invitations) => <InviteForm walk={walk} invitations={invitations} />}
-            </QueryContent>
-          ) : (
-            <EmptyState
-              picture="time"
-              title="Invitations are closed"
-              message="You can only invite people to an upcoming walk."
-            >
-              <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
-            </EmptyState>
-          )
-        }
-      </QueryContent>
+      <InviteForm walk={walk} invitations={invitations} />
     </Screen>
+  );
+}
+
+function InviteSkeleton(): ReactElement {
+  return (
+    <View style={styles.skeleton}>
+      <RowListSkeleton rowCount={8} />
+    </View>
   );
 }
 

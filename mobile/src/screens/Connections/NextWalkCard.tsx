@@ -1,11 +1,14 @@
-import { formatCount, getRemainingCapacity, isWalkMember, type PublishedWalkSummary } from '@sidelight/contracts';
+import { getRemainingCapacity, type PublishedWalkSummary } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge.tsx';
 import { Card } from '../../components/Card.tsx';
 import { Icon } from '../../components/Icon.tsx';
+import { formatRemainingCapacity, getSpotStatus, SPOT_STATUSES } from '../../components/walk/spotStatus.ts';
 import { spacing } from '../../config/theme.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
+import { useCurrentUser } from '../../stores/sessionStore.ts';
+import { getServerTime } from '../../utils/serverClock.ts';
 import { UpcomingWalkRow } from './UpcomingWalkRow.tsx';
 
 export function NextWalkCard({ walk }: { walk: PublishedWalkSummary }): ReactElement {
@@ -26,10 +29,10 @@ export function NextWalkCard({ walk }: { walk: PublishedWalkSummary }): ReactEle
 }
 
 function StatusBadge({ walk }: { walk: PublishedWalkSummary }): ReactElement {
-  if (isWalkMember(walk)) return <Badge label="You’re going" icon="checkmark-circle" color="success" />;
-  if (walk.isInvited && !walk.participation) return <Badge label="You’re invited" icon="mail" color="primaryTint" />;
-  const remainingCapacity = getRemainingCapacity(walk);
-  return <Badge label={remainingCapacity === 0 ? 'Full' : `${formatCount(remainingCapacity, 'spot')} left`} />;
+  const status = getSpotStatus(walk, useCurrentUser().id, getServerTime());
+  if (status !== 'open') return <Badge {...SPOT_STATUSES[status]} />;
+  if (walk.isInvited) return <Badge label="You’re invited" icon="mail" color="primaryTint" />;
+  return <Badge label={formatRemainingCapacity(getRemainingCapacity(walk))} />;
 }
 
 const styles = StyleSheet.create({

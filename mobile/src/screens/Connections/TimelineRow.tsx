@@ -1,4 +1,4 @@
-import { formatCount, getFirstName, type PublishedWalkSummary } from '@sidelight/contracts';
+import { formatCount, type PublishedWalkSummary } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
@@ -6,6 +6,7 @@ import { applyOpacity, colors, radii, spacing } from '../../config/theme.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useCurrentUser } from '../../stores/sessionStore.ts';
 import { formatKilometers } from '../../utils/numberFormat.ts';
+import { formatShortName } from '../../utils/peopleFormat.ts';
 import { formatDate } from '../../utils/timeFormat.ts';
 import { PhotoPrint } from './PhotoPrint.tsx';
 
@@ -89,16 +90,11 @@ function DateLabel({ walk, side, isFirstWalk }: TimelinePartProps & { isFirstWal
           numberOfLines={2}
           style={alignment}
         >
-          {isFirstWalk ? 'Where you met' : `${getHostName(walk, currentUser.id)} hosted`}
+          {isFirstWalk ? 'Where you met' : `${formatShortName(walk.host, currentUser.id)} hosted`}
         </AppText>
       </View>
     </View>
   );
-}
-
-function getHostName({ host }: PublishedWalkSummary, currentUserId: string): string {
-  if (host.id === currentUserId) return 'You';
-  return host.isDeleted ? host.displayName : getFirstName(host.displayName);
 }
 
 const styles = StyleSheet.create({

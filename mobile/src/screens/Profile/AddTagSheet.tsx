@@ -1,4 +1,4 @@
-import { flairTagSchema, MAX_FLAIR_TAG_LENGTH, normalizeSearchText } from '@sidelight/contracts';
+import { flairTagSchema, MAX_FLAIR_TAG_LENGTH } from '@sidelight/contracts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
@@ -29,7 +29,6 @@ export function AddTagSheet({ onClose, ...formProps }: TagFormProps & { onClose:
 function TagForm({ fieldLabel, suggestions, onAdd }: TagFormProps): ReactElement {
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
-  const matchingTags = suggestions.filter((tag) => normalizeSearchText(tag).includes(normalizeSearchText(text)));
 
   function changeText(newText: string): void {
     setText(newText);
@@ -55,9 +54,9 @@ function TagForm({ fieldLabel, suggestions, onAdd }: TagFormProps): ReactElement
         autoCorrect={false}
         enterKeyHint="done"
       />
-      {matchingTags.length > 0 && (
+      {suggestions.length > 0 && (
         <View style={styles.suggestions}>
-          {matchingTags.map((tag) => (
+          {suggestions.map((tag) => (
             <TagChip key={tag} label={tag} isSelected={false} onPress={() => onAdd(tag)} />
           ))}
         </View>

@@ -1,6 +1,6 @@
 import type { UserSummary } from '@sidelight/contracts';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useBlockedUsers } from '../../api/blocks.ts';
 import { AppText } from '../../components/AppText.tsx';
 import { Avatar } from '../../components/Avatar.tsx';
@@ -30,21 +30,22 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<'BlockedUsers'>):
         query={blockedUsers}
         keyExtractor={({ user }) => user.id}
         renderItem={({ item: { user, blockedAt } }) => (
-          <ListRow
-            leading={<Avatar user={user} />}
-            title={user.displayName}
-            subtitle={`Since ${formatDate(blockedAt, 'd MMM yyyy')}`}
-            trailing={
-              <Button
-                label="Unblock"
-                accessibilityLabel={`Unblock ${user.displayName}`}
-                variant="secondary"
-                size="small"
-                onPress={() => setUserToUnblock(user)}
-              />
-            }
-            style={styles.row}
-          />
+          <View style={styles.row}>
+            <ListRow
+              leading={<Avatar user={user} />}
+              title={user.displayName}
+              subtitle={`Since ${formatDate(blockedAt, 'd MMM yyyy')}`}
+              onPress={() => navigation.navigate('UserProfile', { userId: user.id })}
+              style={styles.person}
+            />
+            <Button
+              label="Unblock"
+              accessibilityLabel={`Unblock ${user.displayName}`}
+              variant="secondary"
+              size="small"
+              onPress={() => setUserToUnblock(user)}
+            />
+          </View>
         )}
         ItemSeparatorComponent={RowSeparator}
         ListHeaderComponent={
@@ -81,5 +82,6 @@ function RowSeparator(): ReactElement {
 
 const styles = StyleSheet.create({
   explanation: { marginBottom: spacing.md },
-  row: { minHeight: 70 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  person: { flex: 1, minHeight: 70 },
 });

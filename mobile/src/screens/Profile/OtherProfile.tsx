@@ -1,8 +1,10 @@
 import { formatCount, getFirstName, type UserProfile } from '@sidelight/contracts';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { AppText } from '../../components/AppText.tsx';
+import { useUserMilestones } from '../../api/milestones.ts';
 import { Button } from '../../components/Button.tsx';
 import { Notice } from '../../components/Notice.tsx';
+import { Bio } from '../../components/people/Bio.tsx';
 import { UnblockSheet } from '../../components/people/BlockSheets.tsx';
 import { createCountFigure, FigureTiles } from '../../components/people/FigureTiles.tsx';
 import { hasFlair } from '../../components/people/FlairTags.tsx';
@@ -15,18 +17,24 @@ import { FlairSection } from './FlairSection.tsx';
 import { ProfileIdentity } from './ProfileIdentity.tsx';
 import { ProfileScrollView } from './ProfileScrollView.tsx';
 
-export function OtherProfile({ profile }: { profile: UserProfile }): ReactElement {
+interface OtherProfileProps {
+  profile: UserProfile;
+  profileQuery: UseQueryResult<UserProfile>;
+}
+
+export function OtherProfile({ profile, profileQuery }: OtherProfileProps): ReactElement {
   const navigation = useAppNavigation();
   const currentUser = useCurrentUser();
+  const milestonesQuery = useUserMilestones(profile.id);
   const { bio, flair, sharedWalkCount, hostedWalkCount } = profile;
-  if (profile.isBlocked) return <BlockedProfile profile={profile} />;
 
   return (
     <ProfileScrollView
+      queries={[profileQuery, milestonesQuery]}
       summary={
         <>
           <ProfileIdentity user={profile} />
-          {bio !== '' && <AppText color="bodyText">{bio}</AppText>}
+          <Bio text={bio} />
           <FigureTiles
             figures={[
               createCountFigure(sharedWalkCount, 'Walk with you', 'Walks with you'),
@@ -52,10 +60,10 @@ export function OtherProfile({ profile }: { profile: UserProfile }): ReactElemen
   );
 }
 
-function BlockedProfile({ profile }: { profile: UserProfile }): ReactElement {
+export function BlockedProfile({ profile, profileQuery }: OtherProfileProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <ProfileScrollView summary={<ProfileIdentity user={profile} />}>
+    <ProfileScrollView queries={[profileQuery]} summary={<ProfileIdentity user={profile} />}>
       <Notice
         icon="ban-outline"
         color="danger"

@@ -1,11 +1,14 @@
+import type { ConnectionPage, UserProfile } from '@sidelight/contracts';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useConnectionOverview } from '../../api/connections.ts';
+import { useOwnMilestones } from '../../api/milestones.ts';
 import { useUserProfile } from '../../api/profiles.ts';
-import { AppText } from '../../components/AppText.tsx';
 import { Button } from '../../components/Button.tsx';
-import { Notice } from '../../components/Notice.tsx';
+import { Bio } from '../../components/people/Bio.tsx';
 import { ConnectionsCard } from '../../components/people/ConnectionsCard.tsx';
 import { createCountFigure, FigureTiles } from '../../components/people/FigureTiles.tsx';
+import { RetryNotice } from '../../components/RetryNotice.tsx';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton.tsx';
 import { radii } from '../../config/theme.ts';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus.ts';
@@ -19,19 +22,24 @@ import { ProfileScrollView } from './ProfileScrollView.tsx';
 export function OwnProfile(): ReactElement {
   const navigation = useAppNavigation();
   const user = useCurrentUser();
+  const profile = useUserProfile(user.id);
+  const overview = useConnectionOverview();
+  const milestones = useOwnMilestones();
+  useRefetchOnFocus(profile.refetch);
   const openEditor = (): void => navigation.navigate('EditProfile');
 
   return (
     <ProfileScrollView
+      queries={[profile, overview, milestones]}
       summary={
         <>
           <ProfileIdentity user={user} />
           {user.bio === '' ? (
             <Button label="Add a short bio" icon="add" variant="outline" size="small" onPress={openEditor} />
           ) : (
-            <AppText color="bodyText">{user.bio}</AppText>
+            <Bio text={user.bio} />
           )}
-          <OwnFigures userId={user.id} />
+          <OwnFigures profile={profile} overview={overview} />
           <ConnectionsCard />
         </>
       }
@@ -42,11 +50,12 @@ export function OwnProfile(): ReactElement {
   );
 }
 
-function OwnFigures({ userId }: { userId: string }): ReactElement {
-  const profile = useUserProfile(userId);
-  const overview = useConnectionOverview();
-  useRefetchOnFocus(profile.refetch);
+interface OwnFiguresProps {
+  profile: UseQueryResult<UserProfile>;
+  overview: UseQueryResult<ConnectionPage>;
+}
 
+function OwnFigures({ profile, overview }: OwnFiguresProps): ReactElement {
   if (profile.data && overview.data) {
     return (
       <FigureTiles
@@ -59,13 +68,10 @@ function OwnFigures({ userId }: { userId: string }): ReactElement {
     );
   }
   if (profile.isError || overview.isError) {
-    const refetchFigures = (): void => void Promise.all([profile.refetch(), overview.refetch()]);
     return (
-      <Notice
-        icon="alert-circle"
-        color="warning"
+      <RetryNotice
         title="Your totals didn’t load"
-        action={<Button label="Retry" variant="secondary" size="small" onPress={refetchFigures} />}
+        onRetry={() => Promise.all([profile.refetch(), overview.refetch()])}
       />
     );
   }
