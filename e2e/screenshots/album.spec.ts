@@ -7,7 +7,7 @@ import {
 } from '../../backend/test/support/factories.ts';
 import { createComment, createPhoto, insertPhotoRows } from '../../backend/test/support/photoFactories.ts';
 import { addPhotos, getDemoImagePath, getPhotoTiles, openAlbum } from '../support/albumControls.ts';
-import { enterText, pressButton } from '../support/controls.ts';
+import { enterText, pressButton, selectTab } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
 import {
   captureScreen,
@@ -173,6 +173,23 @@ test('album loading, failed and private', async ({ openApp, backend }) => {
   await user.delete(`/walks/${walk.id}/participations/me`);
   await page.getByText('This album is private').waitFor();
   await captureScreen(page, 'album/album-private');
+});
+
+test('album and photo loading from a notification', async ({ openApp, backend }) => {
+  const member = await createTestUser(backend, { displayName: 'Noor Haddad' });
+  const { host, walk } = await createEndedWalk(backend, { members: [member] });
+  await createPhoto(member, walk);
+  await createComment(member, await createPhoto(host, walk));
+  const page = await openApp({ user: host, preparePage: (newPage) => suspendRequests(newPage, `**/walks/${walk.id}`) });
+  await selectTab(page, 'My Walks');
+  await page.getByRole('button', { name: /^Notifications/ }).click();
+
+  await page.getByRole('button', { name: /added/ }).click();
+  await captureScreen(page, 'album/album-loading-screen');
+
+  await pressButton(page, 'Back');
+  await page.getByRole('button', { name: /commented/ }).click();
+  await captureScreen(page, 'album/photo-loading');
 });
 
 test('album at the limit', async ({ openApp, backend }) => {

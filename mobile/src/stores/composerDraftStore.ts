@@ -1,11 +1,13 @@
 import { createPersistedStore } from './persistedStore.ts';
 
 interface ComposerDraftState {
-  /** The unsent text of each chat's composer. */
+  /** Unsent text, by the id of a chat's walk or of a commented photo. */
   draftsByTargetId: Record<string, string | undefined>;
 }
 
-export const useComposerDraftStore = createPersistedStore<ComposerDraftState>('composerDrafts', { draftsByTargetId: {} });
+export const useComposerDraftStore = createPersistedStore<ComposerDraftState>('composerDrafts', {
+  draftsByTargetId: {},
+});
 
 export function useComposerDraft(targetId: string): string {
   return useComposerDraftStore((state) => state.draftsByTargetId[targetId] ?? '');
@@ -13,5 +15,13 @@ export function useComposerDraft(targetId: string): string {
 
 export function setComposerDraft(targetId: string, text: string): void {
   // An empty draft becomes undefined, which is not serialized.
-  useComposerDraftStore.setState((state) => ({ draftsByTargetId: { ...state.draftsByTargetId, [targetId]: text || undefined } }));
+  useComposerDraftStore.setState((state) => ({
+    draftsByTargetId: { ...state.draftsByTargetId, [targetId]: text || undefined },
+  }));
+}
+
+/** Keeps any text that was typed while `sentText` was being sent. */
+export function removeSentText(targetId: string, sentText: string): void {
+  const draft = useComposerDraftStore.getState().draftsByTargetId[targetId] ?? '';
+  setComposerDraft(targetId, draft.replace(sentText, ''));
 }

@@ -9,6 +9,7 @@ import {
   createTestUser,
 } from '../../../backend/test/support/factories.ts';
 import { createComment, createPhoto, insertPhotoRows } from '../../../backend/test/support/photoFactories.ts';
+import { navigationRef } from '../../src/navigation/externalNavigation.ts';
 import {
   enterText,
   launchApp,
@@ -72,6 +73,15 @@ describe('Album', () => {
     await createPhoto(host, walk);
 
     expect(await screen.findByLabelText('Photo by Test Host')).toBeOnTheScreen();
+  });
+
+  it('leads to the walk', async () => {
+    const { walk, maya } = await createAlbum();
+    await openAlbum(maya, walk);
+
+    await pressButton('Walk details');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'WalkDetail', params: { walkId: walk.id } });
   });
 
   it('filters by photographer', async () => {

@@ -6,13 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText.tsx';
 import { CoverScrim } from '../../components/walk/CoverScrim.tsx';
 import { WalkCover } from '../../components/walk/WalkCover.tsx';
-import { applyOpacity, colors, spacing, type ColorName } from '../../config/theme.ts';
+import { applyOpacity, colors, sizes, spacing, type ColorName } from '../../config/theme.ts';
 import { formatKilometers } from '../../utils/numberFormat.ts';
 import { formatRecapDate } from './albumFormat.ts';
-import { TOP_BAR_HEIGHT, useCoverHeight } from './gridLayout.ts';
+import { useCoverHeight } from './gridLayout.ts';
 
 /** The cover continues this far behind the text. */
 const COVER_OVERLAP = 68;
+const PHOTO_SCRIM_HEIGHT = 112;
+/** From either side of the screen to the space between the top bar's buttons. */
+const BUTTON_CLEARANCE = spacing.gutter + sizes.touchTarget + spacing.md;
 const MAX_DISPLAY_TITLE_LENGTH = 32;
 
 const TOP_SCRIM_COLORS = [
@@ -40,8 +43,8 @@ export function AlbumRecap({ walk, phase, photoCount, now }: AlbumRecapProps): R
   const { top } = useSafeAreaInsets();
   const coverHeight = useCoverHeight();
   const { text, color } = PHASE_LABELS[phase];
-  // A photo can be bright behind the top bar's title. Without one, the scrim ends above the route's outline.
-  const topScrimHeight = top + (walk.coverUrl === null ? spacing.lg : TOP_BAR_HEIGHT + 2 * spacing.xl);
+  // A photo can be bright behind the screen's name. Without one, the scrim ends above the route's outline.
+  const topScrimHeight = top + (walk.coverUrl === null ? spacing.lg : PHOTO_SCRIM_HEIGHT);
 
   return (
     <View style={[styles.recap, { paddingTop: coverHeight }]}>
@@ -50,15 +53,18 @@ export function AlbumRecap({ walk, phase, photoCount, now }: AlbumRecapProps): R
         size="full"
         outlineInsets={{
           top: top + spacing.lg,
-          right: spacing.gutter,
+          right: BUTTON_CLEARANCE,
           bottom: COVER_OVERLAP + spacing.sm,
-          left: '44%',
+          left: '42%',
         }}
         style={[styles.cover, { height: coverHeight + COVER_OVERLAP }]}
       >
         <LinearGradient colors={TOP_SCRIM_COLORS} style={{ height: topScrimHeight }} />
         <CoverScrim color="background" height={COVER_OVERLAP * 2.2} />
       </WalkCover>
+      <AppText variant="heading" maxFontSizeMultiplier={1.1} style={[styles.screenName, { top }]}>
+        Album
+      </AppText>
       <AppText variant="overline" color={color}>
         {`${text} · ${formatRecapDate(walk, now)}`}
       </AppText>
@@ -88,6 +94,7 @@ function RecapFigure({ value, unit }: { value: string; unit: string }): ReactEle
 const styles = StyleSheet.create({
   recap: { gap: 2, paddingHorizontal: spacing.gutter },
   cover: { position: 'absolute', top: 0, right: 0, left: 0 },
+  screenName: { position: 'absolute', left: BUTTON_CLEARANCE, marginTop: 18 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.gutter, marginTop: 6 },
   figure: { fontSize: 20 },
   unit: { letterSpacing: 0 },

@@ -1,9 +1,11 @@
 import { getWalkPhase, MAX_PHOTOS_PER_USER, type Photo, type PublishedWalk } from '@sidelight/contracts';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSharedValue } from 'react-native-reanimated';
 import { useAlbumSummary, usePhotoList } from '../../api/album.ts';
 import { getPagedItems } from '../../api/pagedQuery.ts';
+import { CoverTopBar } from '../../components/CoverTopBar.tsx';
+import { IconButton } from '../../components/IconButton.tsx';
 import { OfflineBanner } from '../../components/OfflineBanner.tsx';
 import { loadNextPage, NextPageStatus } from '../../components/PagedList.tsx';
 import { getUsableData, QueryFallback } from '../../components/QueryContent.tsx';
@@ -11,16 +13,15 @@ import { colors, spacing } from '../../config/theme.ts';
 import { useBottomPadding } from '../../hooks/useBottomPadding.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import { useRefreshControl } from '../../hooks/useRefreshControl.tsx';
-import type { ScreenProps } from '../../navigation/routes.ts';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
 import { useUploadStore, type PhotoUpload } from '../../stores/uploadStore.ts';
 import { AlbumAccessGuard } from './AlbumAccessGuard.tsx';
 import { AlbumFooter } from './AlbumFooter.tsx';
 import { AlbumRecap } from './AlbumRecap.tsx';
 import { AlbumSkeleton, GridSkeleton } from './AlbumSkeleton.tsx';
-import { AlbumTopBar } from './AlbumTopBar.tsx';
 import { EmptyAlbum } from './EmptyAlbum.tsx';
 import { FailedUploadMenu } from './FailedUploadMenu.tsx';
-import { COLUMN_COUNT, TILE_GAP, TOP_BAR_HEIGHT, useCoverHeight, useTileSize } from './gridLayout.ts';
+import { COLUMN_COUNT, TILE_GAP, useTileSize } from './gridLayout.ts';
 import { PhotographerFilter } from './PhotographerFilter.tsx';
 import { PhotoTile } from './PhotoTile.tsx';
 import { UploadTile } from './UploadTile.tsx';
@@ -35,6 +36,7 @@ export function AlbumScreen({ route }: ScreenProps<'Album'>): ReactElement {
 }
 
 function AlbumContent({ walk }: { walk: PublishedWalk }): ReactElement {
+  const navigation = useAppNavigation();
   const now = useCurrentTime();
   const phase = getWalkPhase(walk, now);
   const summaryQuery = useAlbumSummary(walk.id);
@@ -60,8 +62,7 @@ function AlbumContent({ walk }: { walk: PublishedWalk }): ReactElement {
     Promise.all([summaryQuery.refetch(options), listQuery.refetch(options)]),
   );
   const tileSize = useTileSize();
-  const coverScrollDistance = useCoverHeight() - useSafeAreaInsets().top - TOP_BAR_HEIGHT;
-  const [isPastCover, setIsPastCover] = useState(false);
+  const scrollOffset = useSharedValue(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomPadding = useBottomPadding();
 
@@ -78,7 +79,14 @@ function AlbumContent({ walk }: { walk: PublishedWalk }): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <AlbumTopBar title={isPastCover ? walk.title : 'Album'} isOpaque={isPastCover} />
+      <CoverTopBar title={walk.title} scrollOffset={scrollOffset}>
+        <IconButton
+          icon="information-circle-outline"
+          label="Walk details"
+          variant="overlay"
+          onPress={() => navigation.navigate('WalkDetail', { walkId: walk.id }, { pop: true })}
+        />
+      </CoverTopBar>
       <FlatList
         ref={listRef}
         data={tiles}
@@ -100,19 +108,19 @@ function AlbumContent({ walk }: { walk: PublishedWalk }): ReactElement {
             )}
           </View>
         }
-        ListEmptyComponent={listData ? <EmptyAlbum walk={walk} phase={phase} /> : null}
-        ListFooterComponent={
+        ListEmptyComponent={
           listData ? (
-            <NextPageStatus query={listQuery} />
+            <EmptyAlbum walk={walk} phase={phase} />
           ) : (
             <QueryFallback query={listQuery} skeleton={<GridSkeleton />} />
           )
         }
+        ListFooterComponent={<NextPageStatus query={listQuery} />}
         refreshControl={refreshControl}
         onEndReached={() => loadNextPage(listQuery)}
         onEndReachedThreshold={1.5}
-        onScroll={({ nativeEvent }) => setIsPastCover(nativeEvent.contentOffset.y > coverScrollDistance)}
-        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => scrollOffset.set(nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
         initialNumToRender={6}
         windowSize={7}
         columnWrapperStyle={styles.row}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CoverTopBar } from '../../components/CoverTopBar.tsx';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton.tsx';
 import { colors, radii, sizes, spacing } from '../../config/theme.ts';
-import { AlbumTopBar } from './AlbumTopBar.tsx';
 import { COLUMN_COUNT, TILE_GAP, TILE_RADIUS, useCoverHeight, useTileSize } from './gridLayout.ts';
 
 const ROW_COUNT = 4;
@@ -11,7 +11,7 @@ export function AlbumSkeleton(): ReactElement {
   const coverHeight = useCoverHeight();
   return (
     <View style={styles.screen}>
-      <AlbumTopBar title="Album" isOpaque={false} />
+      <CoverTopBar />
       <Skeleton style={[styles.content, { paddingTop: coverHeight }]}>
         <SkeletonBlock width="40%" height={12} />
         <SkeletonBlock width="70%" height={30} />

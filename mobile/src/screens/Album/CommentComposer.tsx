@@ -1,6 +1,7 @@
 import { MAX_COMMENT_LENGTH, type Photo } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
 import { useAddComment } from '../../api/album.ts';
+import { ignoreError } from '../../api/requestError.ts';
 import { Composer } from '../../components/Composer.tsx';
 import { removeSentText, setComposerDraft, useComposerDraft } from '../../stores/composerDraftStore.ts';
 
@@ -15,7 +16,7 @@ export function CommentComposer({ photo, onSend }: { photo: Photo; onSend: () =>
     addComment
       .mutateAsync({ photo, body: draft })
       .then(() => removeSentText(photo.id, draft))
-      .catch(() => undefined);
+      .catch(ignoreError);
   }
 
   return (

@@ -27,7 +27,7 @@ export function EmptyAlbum({ walk, phase }: { walk: PublishedWalk; phase: WalkPh
   }
 
   if (phase === 'upcoming') {
-    const startDay = formatDate(walk.startAt, 'EEEE d MMMM', walk.startUtcOffsetMinutes);
+    const startDay = formatDate(walk.startAt, 'EEEE d\u00A0MMMM', walk.startUtcOffsetMinutes);
     return (
       <EmptyState
         picture="time"

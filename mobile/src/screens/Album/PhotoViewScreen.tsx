@@ -95,15 +95,15 @@ function PhotoViewContent({ walk, params }: PhotoViewContentProps): ReactElement
 function PhotoSkeleton(): ReactElement {
   return (
     <>
-      <SkeletonBlock height={260} radius={0} />
-      <View style={styles.skeletonRows}>
-        <RowListSkeleton rowCount={2} />
+      <View style={styles.photoSkeleton}>
+        <SkeletonBlock height={260} radius={0} />
       </View>
+      <RowListSkeleton rowCount={3} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   offlineBanner: { marginBottom: 0 },
-  skeletonRows: { paddingHorizontal: spacing.gutter, paddingTop: 10 },
+  photoSkeleton: { marginHorizontal: -spacing.gutter, marginBottom: 10 },
 });

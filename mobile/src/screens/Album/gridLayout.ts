@@ -5,7 +5,6 @@ import { spacing } from '../../config/theme.ts';
 export const COLUMN_COUNT = 3;
 export const TILE_GAP = spacing.xs;
 export const TILE_RADIUS = 10;
-export const TOP_BAR_HEIGHT = 64;
 
 export function useTileSize(): number {
   const { width } = useWindowDimensions();

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { saveReadPosition } from '../../api/chatReadPosition.ts';
 import type { MessageHistory } from '../../api/messages.ts';
+import { ignoreError } from '../../api/requestError.ts';
 import { useIsAppActive } from '../../hooks/useIsAppActive.ts';
 import { useIsOffline } from '../../stores/connectivityStore.ts';
 
@@ -15,6 +16,6 @@ export function useReadPosition(walkId: string, viewerId: string, history: Messa
 
   useEffect(() => {
     // After a failure the messages stay unread until the next message, reconnection or visit.
-    if (shouldSave) saveReadPosition(walkId, viewerId, newestSequenceNumber).catch(() => undefined);
+    if (shouldSave) saveReadPosition(walkId, viewerId, newestSequenceNumber).catch(ignoreError);
   }, [shouldSave, walkId, viewerId, newestSequenceNumber]);
 }

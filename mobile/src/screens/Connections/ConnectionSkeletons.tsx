@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingVertical: spacing.xl,
   },
-  detail: { alignItems: 'center', paddingHorizontal: spacing.gutter },
+  detail: { alignItems: 'center' },
 });

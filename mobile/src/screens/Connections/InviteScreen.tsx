@@ -1,6 +1,5 @@
 import { getWalkPhase } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useWalkInvitations } from '../../api/invitations.ts';
 import { useWalk } from '../../api/walks.ts';
 import { Button } from '../../components/Button.tsx';
@@ -11,7 +10,6 @@ import { getUsableData, QueryFallback } from '../../components/QueryContent.tsx'
 import { Screen } from '../../components/Screen.tsx';
 import { ScreenHeader } from '../../components/ScreenHeader.tsx';
 import { RowListSkeleton } from '../../components/Skeleton.tsx';
-import { spacing } from '../../config/theme.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { InviteForm } from './InviteForm.tsx';
@@ -27,7 +25,7 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>): Reac
 
   if (walk && getWalkPhase(walk, now) !== 'upcoming') {
     return (
-      <FallbackScreen title={TITLE} subtitle={walk.title}>
+      <FallbackScreen title={TITLE}>
         <EmptyState
           picture="time"
           title="Invitations are closed"
@@ -41,8 +39,8 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>): Reac
 
   if (walk?.status !== 'published' || !invitations) {
     return (
-      <FallbackScreen title={TITLE} subtitle={walk?.title}>
-        <QueryFallback query={walk ? invitationsQuery : walkQuery} skeleton={<InviteSkeleton />} />
+      <FallbackScreen title={TITLE}>
+        <QueryFallback query={walk ? invitationsQuery : walkQuery} skeleton={<RowListSkeleton rowCount={8} />} />
       </FallbackScreen>
     );
   }
@@ -55,15 +53,3 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>): Reac
     </Screen>
   );
 }
-
-function InviteSkeleton(): ReactElement {
-  return (
-    <View style={styles.skeleton}>
-      <RowListSkeleton rowCount={8} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  skeleton: { paddingHorizontal: spacing.gutter },
-});

@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme.ts';
 import { useBottomPadding } from '../../hooks/useBottomPadding.ts';
@@ -17,8 +18,15 @@ interface ProfileScrollViewProps {
 export function ProfileScrollView({ queries, summary, children }: ProfileScrollViewProps): ReactElement {
   const paddingBottom = useBottomPadding();
   const refreshControl = useRefreshControl((options) => Promise.all(queries.map(({ refetch }) => refetch(options))));
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+
   return (
-    <ScrollView refreshControl={refreshControl} contentContainerStyle={[styles.content, { paddingBottom }]}>
+    <ScrollView
+      ref={scrollViewRef}
+      refreshControl={refreshControl}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
       <View style={styles.summary}>{summary}</View>
       {children}
     </ScrollView>

@@ -87,5 +87,5 @@ function ProfileSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  skeleton: { gap: spacing.md },
 });
