@@ -46,6 +46,21 @@ async function getStopSpacing(page) {
   return first.y - second.y;
 }
 
+test('zooming in shows a stop’s name that overlapped another', async ({ openApp, backend }) => {
+  const waypoints = [...HAGA_ROUTE.waypoints.slice(0, 4), [57.69845, 11.9583]];
+  const stops = [
+    { waypointIndex: 3, name: 'Haga Nygata' },
+    { waypointIndex: 4, name: 'Café Husaren' },
+  ];
+  const { page } = await openDraftField({ openApp, backend }, 'Route', { route: { waypoints, stops } });
+  await getButton(page, 'Stop 2, Café Husaren').hover();
+  await expect(getButton(page, 'Café Husaren')).toBeHidden();
+
+  await page.mouse.wheel(0, -900);
+
+  await expect(getButton(page, 'Café Husaren')).toBeVisible();
+});
+
 test('tapped waypoints are joined along real paths', async ({ openApp, backend }) => {
   const editor = await openEditor({ openApp, backend }, { route: null });
 

@@ -182,18 +182,18 @@ test('full map without a route to show', async ({ openApp, backend }) => {
   const page = await openApp({ user: host, path: `/#/w/${walk.id}` });
   await pressButton(page, 'Open the full map');
 
-  async function reconnect(expectedText) {
+  async function refetchWalk(expectedText) {
     await page.context().setOffline(true);
     await page.context().setOffline(false);
     await page.getByText(expectedText).last().waitFor();
   }
 
   await host.patch(`/walks/${walk.id}`, { route: null }).expect(200);
-  await reconnect('Edit the walk to draw its route.');
+  await refetchWalk('Edit the walk to draw its route.');
   await captureScreen(page, 'route/full-map-empty');
 
   await host.delete(`/walks/${walk.id}`);
-  await reconnect('Out of frame');
+  await refetchWalk('Out of frame');
   await captureScreen(page, 'route/full-map-not-found');
 });
 

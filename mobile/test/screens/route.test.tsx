@@ -284,6 +284,15 @@ describe('showing a route', () => {
     expect(device.map.handle.fitCoordinates).toHaveBeenCalledWith([[57.6999, 11.9529]]);
   });
 
+  it('offers Retry when the walk of the full map cannot be loaded', async () => {
+    await launchApp(backend, { user: await createTestUser(backend) });
+    await setNetworkConnected(false);
+
+    await navigateTo('RouteMap', { walkId: '00000000-0000-4000-8000-000000000000' });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
   it('says so when the walk of the full map does not exist', async () => {
     await launchApp(backend, { user: await createTestUser(backend) });
 

@@ -5,9 +5,12 @@ import { colors, radii } from '../../config/theme.ts';
 import { getWorldSize } from '../../device/map/camera.ts';
 import { AppText } from '../AppText.tsx';
 import { AppMapMarker, useMapZoom } from './AppMap.tsx';
+import { STOP_NUMBER_SIZE } from './StopNumber.tsx';
 
 const LABEL_SIZE = { width: 120, height: 36 };
 const LABEL_ANCHOR = { x: 0.5, y: 1 };
+/** The part of `LABEL_SIZE` that the name fills. The rest clears the stop's number. */
+const NAME_HEIGHT = 18;
 const CHARACTER_WIDTH = 7;
 const LABEL_PADDING = 7;
 
@@ -17,25 +20,37 @@ interface StopLabelsProps {
   onPress?: (waypointIndex: number) => void;
 }
 
-function estimateLabelWidth({ name }: RouteStop): number {
-  return Math.min(LABEL_SIZE.width, name.length * CHARACTER_WIDTH + 2 * LABEL_PADDING);
+/** In screen points. `x` and `y` are the centre. */
+interface Rectangle extends PlanePoint {
+  width: number;
+  height: number;
 }
 
-/** Omits each stop whose label would overlap an earlier one at `zoom`. */
+function isOverlapping(first: Rectangle, second: Rectangle): boolean {
+  return (
+    Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
+    Math.abs(first.y - second.y) < (first.height + second.height) / 2
+  );
+}
+
+/** Omits each stop whose name would overlap a stop's number or an earlier name at `zoom`. */
 export function selectLabelledStops(waypoints: Coordinate[], stops: RouteStop[], zoom: number): RouteStop[] {
   const worldSize = getWorldSize(zoom);
-  const projectStop = (stop: RouteStop): PlanePoint => projectToMercator(toPoint(waypoints[stop.waypointIndex]));
+  const numberRectangles = stops.map(({ waypointIndex }) => {
+    const { x, y } = projectToMercator(toPoint(waypoints[waypointIndex]));
+    return { x: x * worldSize, y: y * worldSize, ...STOP_NUMBER_SIZE };
+  });
 
-  function isOverlapping(first: RouteStop, second: RouteStop): boolean {
-    const offsetX = Math.abs(projectStop(first).x - projectStop(second).x) * worldSize;
-    const offsetY = Math.abs(projectStop(first).y - projectStop(second).y) * worldSize;
-    return offsetX < (estimateLabelWidth(first) + estimateLabelWidth(second)) / 2 && offsetY < LABEL_SIZE.height;
-  }
-
+  const occupiedRectangles = [...numberRectangles];
   const labelledStops: RouteStop[] = [];
-  for (const stop of stops) {
-    if (!labelledStops.some((labelledStop) => isOverlapping(labelledStop, stop))) labelledStops.push(stop);
-  }
+  stops.forEach((stop, stopIndex) => {
+    const { x, y } = numberRectangles[stopIndex];
+    const width = Math.min(LABEL_SIZE.width, stop.name.length * CHARACTER_WIDTH + 2 * LABEL_PADDING);
+    const nameRectangle = { x, y: y - LABEL_SIZE.height + NAME_HEIGHT / 2, width, height: NAME_HEIGHT };
+    if (occupiedRectangles.some((rectangle) => isOverlapping(rectangle, nameRectangle))) return;
+    occupiedRectangles.push(nameRectangle);
+    labelledStops.push(stop);
+  });
   return labelledStops;
 }
 

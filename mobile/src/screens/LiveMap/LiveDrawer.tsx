@@ -61,11 +61,11 @@ export function LiveDrawer({
         onPress={() => onExpandedChange(!isExpanded)}
         style={styles.listHeading}
       >
-        <AppText variant="strong" weight="bold" style={styles.listTitle}>
+        <AppText variant="strong" weight="bold" maxFontSizeMultiplier={1.2} style={styles.listTitle}>
           Walking with you
         </AppText>
         {isCountKnown && (
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
             {sharerCount} of {walkers.length} sharing
           </AppText>
         )}

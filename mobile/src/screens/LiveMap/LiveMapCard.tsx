@@ -58,21 +58,9 @@ function OpenCard({ walk }: { walk: PublishedWalk }): ReactElement {
         <View style={styles.header}>
           <View accessible style={styles.headerText}>
             <AppText variant="strong">Live Map</AppText>
-            <View style={styles.guidance}>
-              <AppText
-                variant="caption"
-                color="secondaryText"
-                numberOfLines={distanceM === null ? 2 : 1}
-                style={styles.destination}
-              >
-                {distanceM === null ? title : `To ${destinationName}`}
-              </AppText>
-              {distanceM !== null && (
-                <AppText variant="caption" color="secondaryText" style={styles.distance}>
-                  · {formatDistance(distanceM)}
-                </AppText>
-              )}
-            </View>
+            <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+              {distanceM === null ? title : `${formatDistance(distanceM)} to ${destinationName}`}
+            </AppText>
           </View>
           <Button label="Open map" icon="map" size="small" onPress={openMap} />
         </View>
@@ -87,8 +75,5 @@ const styles = StyleSheet.create({
   map: { height: MAP_HEIGHT },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
   headerText: { flex: 1 },
-  guidance: { flexDirection: 'row', gap: spacing.xs },
-  destination: { flexShrink: 1 },
-  distance: { flexShrink: 0 },
   rows: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 6 },
 });

@@ -4,8 +4,8 @@ import { useWalk } from '../../api/walks.ts';
 import { Button } from '../../components/Button.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { ErrorState } from '../../components/ErrorState.tsx';
+import { FallbackScreen } from '../../components/FallbackScreen.tsx';
 import { MapScreenSkeleton } from '../../components/map/MapScreenSkeleton.tsx';
-import { UnavailableMap } from '../../components/map/UnavailableMap.tsx';
 import { getUsableData } from '../../components/QueryContent.tsx';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
@@ -22,15 +22,15 @@ export function LiveMapScreen({ route, navigation }: ScreenProps<'LiveMap'>): Re
 
   if (!walk && walkQuery.error) {
     return (
-      <UnavailableMap title={TITLE}>
+      <FallbackScreen title={TITLE}>
         <ErrorState error={walkQuery.error} onRetry={() => void walkQuery.refetch()} />
-      </UnavailableMap>
+      </FallbackScreen>
     );
   }
   if (!walk) return <MapScreenSkeleton title={TITLE} />;
   if (walk.status === 'draft' || !isWalkMember(walk)) {
     return (
-      <UnavailableMap title={TITLE}>
+      <FallbackScreen title={TITLE}>
         <EmptyState
           picture="lock-closed"
           title="This is private"
@@ -38,7 +38,7 @@ export function LiveMapScreen({ route, navigation }: ScreenProps<'LiveMap'>): Re
         >
           <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
         </EmptyState>
-      </UnavailableMap>
+      </FallbackScreen>
     );
   }
   return isSharingWindowOpen(walk, now) ? <OpenLiveMap walk={walk} /> : <ClosedLiveMap walk={walk} now={now} />;

@@ -44,7 +44,7 @@ export function SharingExplanationSheet({ walk, onContinue, onClose }: SharingEx
       {hasIllustration && <SharingIllustration walk={walk} />}
       <View style={styles.section}>
         <View style={styles.titleRow}>
-          <AppText role="heading" variant="title" style={styles.title}>
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.2} style={styles.title}>
             Pocket your phone,{'\n'}stay on the map
           </AppText>
           <IconButton icon="close" label="Don’t share" onPress={onClose} />

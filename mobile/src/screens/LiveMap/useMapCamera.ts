@@ -9,7 +9,7 @@ const REFIT_INTERVAL_MS = 20 * SECOND_MS;
 const MAX_FRAMED_DISTANCE_M = 3000;
 /** In a lower map the avatars of a whole group would cover each other. */
 const MIN_HEIGHT_FOR_WHOLE_GROUP = 340;
-/** Extends the frame to the south, which keeps its content above the floating controls. */
+/** Extends the frame towards the floating controls: to the south in a tall map, and to the east in a low one. */
 const CONTROLS_MARGIN_FRACTION = 0.2;
 /** About 30 m. */
 const POINT_FRAME_RADIUS_DEGREES = 0.0003;
@@ -70,7 +70,9 @@ function getGroupFrame({ walk, walkers, viewerPosition, guidance }: LiveWalk, vi
   const viewerFrame = isInRange(viewerPosition) ? [toCoordinate(viewerPosition)] : [];
   const walkerPoints = walkers.map(({ fix, isStale }): Point | null => (isStale ? null : fix)).filter(isInRange);
   if (visibleHeight < MIN_HEIGHT_FOR_WHOLE_GROUP) {
-    return [...viewerFrame, toCoordinate(walkerPoints[0] ?? guidance.destination)];
+    const pairFrame = [...viewerFrame, toCoordinate(walkerPoints[0] ?? guidance.destination)];
+    const { south, west, east } = getBounds(pairFrame);
+    return [...pairFrame, [south, east + (east - west) * CONTROLS_MARGIN_FRACTION]];
   }
 
   const groupFrame = walkerPoints.length > 0 ? walkerPoints.map(toCoordinate) : walk.route.geometry;

@@ -29,6 +29,7 @@ export function MeetingPointPickerScreen({ navigation }: ScreenProps<'MeetingPoi
   const [panelHeight, setPanelHeight] = useState(0);
   const insets = { top: useMapTopBarHeight(), bottom: panelHeight };
   const [isPanning, setIsPanning] = useState(false);
+  const [hasPanned, setHasPanned] = useState(false);
   const [searchText, setSearchText] = useState('');
   const [isSearching, setIsSearching] = useState(false);
 
@@ -59,6 +60,7 @@ export function MeetingPointPickerScreen({ navigation }: ScreenProps<'MeetingPoi
   function handlePanStart(): void {
     closeSearch();
     setIsPanning(true);
+    setHasPanned(true);
   }
 
   function movePinTo(point: Point): void {
@@ -96,7 +98,7 @@ export function MeetingPointPickerScreen({ navigation }: ScreenProps<'MeetingPoi
             onPanEnd={movePinTo}
           />
           <CenterPin insets={insets} isLifted={isPanning} />
-          {!changedPin && !isPanning && (
+          {!hasPanned && (
             <MapHintStack>
               <MapHint icon="move" color="primaryTint" message="Drag the map to move the pin" />
             </MapHintStack>

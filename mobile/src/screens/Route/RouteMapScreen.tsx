@@ -5,6 +5,7 @@ import { useWalk } from '../../api/walks.ts';
 import { Button } from '../../components/Button.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { ErrorState } from '../../components/ErrorState.tsx';
+import { FallbackScreen } from '../../components/FallbackScreen.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
 import { AppMap } from '../../components/map/AppMap.tsx';
 import { MapControlRow } from '../../components/map/MapControlRow.tsx';
@@ -13,7 +14,6 @@ import { MapScreenSkeleton } from '../../components/map/MapScreenSkeleton.tsx';
 import { MapTitleBar } from '../../components/map/MapTitleBar.tsx';
 import { useMapTopBarHeight } from '../../components/map/MapTopBar.tsx';
 import { getOverlayCoordinates, RouteOverlay } from '../../components/map/RouteOverlay.tsx';
-import { UnavailableMap } from '../../components/map/UnavailableMap.tsx';
 import { OfflineBanner } from '../../components/OfflineBanner.tsx';
 import { getUsableData } from '../../components/QueryContent.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
@@ -76,7 +76,7 @@ export function RouteMapScreen({ route: { params }, navigation }: ScreenProps<'R
   if (!walk && !walkQuery.error) return <MapScreenSkeleton title={TITLE} />;
 
   return (
-    <UnavailableMap title={TITLE}>
+    <FallbackScreen title={TITLE}>
       {walk ? (
         <EmptyState picture="map" title="No route yet" message="Edit the walk to draw its route.">
           <Button label="Edit walk" onPress={() => navigation.replace('WalkEditor', { walkId: walk.id })} />
@@ -84,7 +84,7 @@ export function RouteMapScreen({ route: { params }, navigation }: ScreenProps<'R
       ) : (
         <ErrorState error={walkQuery.error} onRetry={() => void walkQuery.refetch()} />
       )}
-    </UnavailableMap>
+    </FallbackScreen>
   );
 }
 

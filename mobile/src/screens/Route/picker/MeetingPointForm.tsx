@@ -25,7 +25,8 @@ function formatPinLabel(label: PinLabel | null): { title: string; subtitle: stri
 
 function PinSummary({ label }: { label: PinLabel | null }): ReactElement {
   const { title, subtitle } = formatPinLabel(label);
-  const isTitleLarge = useWindowDimensions().width / title.length >= MIN_WIDTH_PER_LARGE_CHARACTER;
+  const { width, fontScale } = useWindowDimensions();
+  const isTitleLarge = width / fontScale / title.length >= MIN_WIDTH_PER_LARGE_CHARACTER;
   return (
     <View style={styles.summary}>
       <AppText role="heading" variant={isTitleLarge ? 'title' : 'heading'} numberOfLines={1}>

@@ -110,7 +110,7 @@ export function PlaceResults({ searchText, origin, onSelect, onClose }: PlaceRes
           <ListRow
             leading={<IconTile icon="search" size={TILE_SIZE} />}
             title="Nothing by that name"
-            subtitle="Try a street, a city or coordinates."
+            subtitle="Search for the city, then drag the map."
           />
         )}
         {places?.map((place) => (
