@@ -1,7 +1,7 @@
 import type { Milestone, MilestoneKey, OwnMilestonePage, Page } from '@sidelight/contracts';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { api } from './client.ts';
-import { queryClient } from './queryClient.ts';
+import { invalidateQueries } from './queryClient.ts';
 
 const OWN_MILESTONES_KEY = ['ownMilestones'];
 
@@ -16,10 +16,8 @@ export function useUserMilestones(userId: string): UseQueryResult<Page<Milestone
   });
 }
 
-export async function invalidateOwnMilestones(): Promise<void> {
-  // An invalidation alone would reuse a first request that is still in flight, whose response can predate the award.
-  await queryClient.cancelQueries({ queryKey: OWN_MILESTONES_KEY });
-  await queryClient.invalidateQueries({ queryKey: OWN_MILESTONES_KEY });
+export function invalidateOwnMilestones(): Promise<void> {
+  return invalidateQueries(OWN_MILESTONES_KEY);
 }
 
 export function useAwardSecretMilestone(): UseMutationResult<void, Error, void> {

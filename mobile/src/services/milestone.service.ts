@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { MilestoneKey, OwnMilestone } from '@sidelight/contracts';
 import { invalidateOwnMilestones, markMilestonesSeen } from '../api/milestones.ts';
+import { ignoreError } from '../api/requestError.ts';
 import { getSessionToken } from '../stores/sessionStore.ts';
 import type { FeatureService } from './featureService.ts';
 
@@ -28,6 +29,6 @@ export async function claimCelebration(milestones: OwnMilestone[]): Promise<OwnM
   const newAwards = unseenAwards.filter(({ key }) => !celebratedKeys.includes(key));
   const newKeys = newAwards.map(({ key }) => key);
   await AsyncStorage.setItem(CELEBRATED_STORAGE_KEY, JSON.stringify([...celebratedKeys, ...newKeys]));
-  markMilestonesSeen(unseenAwards.map(({ key }) => key)).catch(() => undefined);
+  markMilestonesSeen(unseenAwards.map(({ key }) => key)).catch(ignoreError);
   return newAwards.at(-1);
 }

@@ -40,6 +40,7 @@ export function Celebration({ milestone, onClose }: { milestone: OwnMilestone; o
     <Animated.View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label="New canister"
       onAccessibilityEscape={onClose}
       entering={FadeIn.duration(200)}
