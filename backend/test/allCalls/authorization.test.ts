@@ -82,6 +82,7 @@ describe('server events', () => {
     await author.delete(`/messages/${ids.messageId}`);
     await host.post(`/photos/${ids.photoId}/comments`, { body: 'Lovely' });
     await host.patch(`/participations/${ids.participationId}`, { checkedIn: true });
+    await host.patch(`/walks/${walkId}`, { title: 'Cranes' });
     for (const eventName of [...MEMBER_EVENTS, 'milestone:awarded', 'notification:new']) {
       await expect.poll(() => socket.getEvents(eventName)).not.toEqual([]);
     }
