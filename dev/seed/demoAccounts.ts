@@ -67,7 +67,7 @@ export const DEMO_ACCOUNTS = {
     flair: {
       medium: 'film',
       cameraBrands: ['Leica'],
-      subjects: ['Street', 'Portraits'],
+      subjects: ['Street', 'Night'],
       favoriteStocks: ['Tri-X 400'],
     },
   },
