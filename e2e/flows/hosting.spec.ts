@@ -1,4 +1,4 @@
-import { createTestUser } from '../../backend/test/support/factories.ts';
+import { createParticipation, createPublishedWalk, createTestUser } from '../../backend/test/support/factories.ts';
 import { createDraft } from '../../backend/test/support/walkInput.ts';
 import { enterText, getButton, pressButton, selectTab } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
@@ -62,6 +62,20 @@ test('a host takes a walk from a draft to its cancellation and hosts it again', 
 
     await expect(getButton(page, 'Invite the original group')).toBeVisible();
   });
+});
+
+test('the confirmation of an approval leaves the Back button reachable', async ({ openApp, backend }) => {
+  const { host, walk } = await createPublishedWalk(backend);
+  await createParticipation(backend, walk, 'requested', await createTestUser(backend, { displayName: 'Maya Okafor' }));
+  const page = await openApp({ user: host });
+  await selectTab(page, 'Hosting');
+  await pressButton(page, 'Review 1 request');
+  const backButtonBox = await getButton(page, 'Back').boundingBox();
+
+  await pressButton(page, 'Approve Maya Okafor');
+
+  const toastBox = await page.getByText('Maya has a spot.').boundingBox();
+  expect(toastBox.y).toBeGreaterThan(backButtonBox.y + backButtonBox.height);
 });
 
 test('publishing scrolls the first error into view', async ({ openApp, backend }) => {

@@ -1,6 +1,6 @@
 import { createPublishedWalk, createTestUser, TEST_MEETING_POINT } from '../../backend/test/support/factories.ts';
 import { createFullWalk } from '../../backend/test/support/walkStates.ts';
-import { pressButton, selectTab } from '../support/controls.ts';
+import { pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { createLocationValues } from '../support/simulatedLocation.ts';
 
@@ -14,7 +14,6 @@ test('a waitlisted walker gets the spot that a member gives up', async ({ openAp
   await member.delete(`/walks/${walk.id}/participations/me`);
   const hostPage = await openApp({ user: host, path });
   await pressButton(hostPage, 'Attendees');
-  await selectTab(hostPage, 'Waitlist');
   await pressButton(hostPage, 'Approve Clara Nyström');
 
   await expect(walkerPage.getByRole('button', { name: /^You and 1 other/ })).toBeVisible();

@@ -31,6 +31,7 @@ async function createFullLiveWalk(backend, { capacity, requesterName, title }) {
 
 test('host tabs', async ({ openApp, backend }) => {
   const page = await openAttendees(openApp, getDemoWalkId('hosted'), { user: await getDemoUser(backend, 'maya') });
+  await selectTab(page, 'Requests');
   await getButton(page, 'Approve Jon Reyes').waitFor();
   await captureScreen(page, 'attendees/requests');
 
@@ -60,7 +61,6 @@ test('check-in', async ({ openApp, backend }) => {
 });
 
 for (const { name, account, walk, text } of [
-  { name: 'empty', account: 'lena', walk: 'confirmed', text: 'No open requests' },
   { name: 'ended', account: 'maya', walk: 'ended', text: 'Check-in closed' },
   { name: 'members', account: 'maya', walk: 'live', text: '7 walkers' },
 ]) {
@@ -70,6 +70,23 @@ for (const { name, account, walk, text } of [
     await captureScreen(page, `attendees/${name}`);
   });
 }
+
+test('empty', async ({ openApp, backend }) => {
+  const page = await openAttendees(openApp, getDemoWalkId('confirmed'), { user: await getDemoUser(backend, 'lena') });
+  await selectTab(page, 'Requests');
+  await captureScreen(page, 'attendees/empty');
+});
+
+test('not allowed', async ({ openApp, backend }) => {
+  const user = await createTestUser(backend);
+  const { walk } = await createLiveWalk(backend, { members: [user] });
+  const page = await openAttendees(openApp, walk.id, { user });
+  await page.getByText('2 walkers').waitFor();
+
+  await user.delete(`/walks/${walk.id}/participations/me`);
+  await page.getByText('This is private').waitFor();
+  await captureScreen(page, 'attendees/not-allowed');
+});
 
 test('full walk', async ({ openApp, backend }) => {
   const { host, walk } = await createFullLiveWalk(backend, {

@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon.tsx';
 import { Touchable } from './Touchable.tsx';
 
 /** `overlay` floats over a photograph and `map` over a map. */
-export type IconButtonVariant = 'surface' | 'overlay' | 'map' | 'primary';
+export type IconButtonVariant = 'surface' | 'overlay' | 'map' | 'primary' | 'plain';
 
 interface IconButtonProps {
   icon: IconName;
@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
   overlay: { backgroundColor: colors.overlay, borderWidth: 1, borderColor: colors.border },
   map: { backgroundColor: colors.overlay, borderWidth: 1.5, borderColor: colors.overlayBorder },
   primary: { backgroundColor: colors.primary },
+  plain: {},
   disabled: { opacity: 0.4 },
   badge: { position: 'absolute', top: -6, right: -6 },
 });

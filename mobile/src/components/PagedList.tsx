@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type { Page } from '@sidelight/contracts';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { getPagedItems, type PagedQuery } from '../api/pagedQuery.ts';
 import { colors, spacing } from '../config/theme.ts';
@@ -26,9 +27,12 @@ export function PagedList<Item>({
   const items = useMemo(() => getPagedItems(data), [data]);
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom = useBottomPadding();
+  const listRef = useRef<FlatList<Item>>(null);
+  useScrollToTop(listRef);
 
   return (
     <FlatList
+      ref={listRef}
       data={items}
       refreshControl={refreshControl}
       onEndReached={() => loadNextPage(query)}

@@ -11,7 +11,8 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { applyOpacity, colors, spacing, springs } from '../config/theme.ts';
 import { useBottomPadding } from '../hooks/useBottomPadding.ts';
-import { useHardwareBack } from '../hooks/useHardwareBack.ts';
+import { useModalRegistration } from '../hooks/useModalRegistration.ts';
+import { useModalStore } from '../stores/modalStore.ts';
 import { SheetBackground, SheetHandle } from './SheetChrome.tsx';
 
 interface SheetProps {
@@ -29,9 +30,7 @@ interface SheetProps {
 export function Sheet({ label, onClose, children }: SheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
   const { top } = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => state.height);
-  const paddingBottom = Math.max(useBottomPadding(), keyboardHeight + spacing.lg);
-  useHardwareBack(onClose);
+  const modalId = useModalRegistration(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -57,32 +56,53 @@ export function Sheet({ label, onClose, children }: SheetProps): ReactElement {
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={label}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom }]}
-        >
-          {children}
-        </View>
-      </BottomSheetScrollView>
+      <SheetContent modalId={modalId} label={label} onClose={onClose}>
+        {children}
+      </SheetContent>
     </BottomSheetModal>
+  );
+}
+
+function SheetContent({ modalId, label, onClose, children }: SheetProps & { modalId: string }): ReactElement {
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const paddingBottom = Math.max(useBottomPadding(), keyboardHeight + spacing.lg);
+  // The portal outlives `Sheet` for the closing animation, during which a second tap must not repeat an action.
+  const isOpen = useModalStore(({ modals }) => modals.some(({ id }) => id === modalId));
+
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onClose}
+        style={[styles.content, { paddingBottom }, !isOpen && styles.closing]}
+      >
+        {children}
+      </View>
+    </BottomSheetScrollView>
   );
 }
 
 function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps): ReactElement {
   const sheet = useBottomSheet();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+
+  // With the keyboard open, closing the sheet would discard typed text.
+  function handlePress(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else sheet.close();
+  }
+
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
-      <Pressable role="button" aria-label="Dismiss" onPress={() => sheet.close()} style={styles.backdrop} />
+      <Pressable role="button" aria-label="Dismiss" onPress={handlePress} style={styles.backdrop} />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  closing: { pointerEvents: 'none' },
   backdrop: { flex: 1, backgroundColor: applyOpacity(colors.black, 0.65) },
 });

@@ -1,14 +1,14 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
-import { colors, radii, spacing } from '../config/theme.ts';
+import { applyOpacity, colors, radii, spacing } from '../config/theme.ts';
 
 /** The pulsing container of a loading state. Fill it with blocks that are shaped like the content. */
 export function Skeleton({ style, children }: { style?: StyleProp<ViewStyle>; children: ReactNode }): ReactElement {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
-  useEffect(() => opacity.set(withRepeat(withTiming(0.55, { duration: 1000 }), -1, true)), [opacity]);
+  useEffect(() => opacity.set(withRepeat(withTiming(0.6, { duration: 1000 }), -1, true)), [opacity]);
 
   return (
     <Animated.View accessible role="progressbar" aria-label="Loading" style={[styles.skeleton, style, pulseStyle]}>
@@ -56,7 +56,7 @@ export function RowListSkeleton({
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.md, overflow: 'hidden' },
-  block: { backgroundColor: colors.surfaceRaised },
+  block: { backgroundColor: applyOpacity(colors.track, 0.75) },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -7,7 +7,7 @@ import { AppTextInput, type AppTextInputProps } from './AppTextInput.tsx';
 import { FieldError } from './FieldError.tsx';
 import { Icon, type IconName } from './Icon.tsx';
 
-interface TextFieldProps extends Omit<AppTextInputProps, 'style' | 'maxLength' | 'onFocus' | 'onBlur'> {
+export interface TextFieldProps extends Omit<AppTextInputProps, 'style' | 'maxLength' | 'onFocus' | 'onBlur'> {
   label: string;
   value: string;
   isLabelHidden?: boolean;

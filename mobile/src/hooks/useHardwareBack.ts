@@ -1,16 +1,19 @@
-import { useEffect, useEffectEvent } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While mounted, Android's back button calls `onBack` instead of leaving the screen. */
+/** While mounted on the focused screen or outside the screens, Android's back button only calls `onBack`. */
 export function useHardwareBack(onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
+  const navigation = use(NavigationContext);
+  const handleBack = useEffectEvent(() => {
+    if (navigation && !navigation.isFocused()) return false;
+    onBack();
+    return true;
+  });
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
     return () => subscription.remove();
   }, []);
 }

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Route } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText.tsx';
@@ -8,27 +9,34 @@ import { colors, radii, spacing } from '../config/theme.ts';
 import { SharingBar } from '../screens/LiveMap/SharingBar.tsx';
 import type { TabParams } from './routes.ts';
 
-const TABS: { name: keyof TabParams; label: string; icon: IconName; activeIcon: IconName }[] = [
-  { name: 'Discover', label: 'Discover', icon: 'compass-outline', activeIcon: 'compass' },
-  { name: 'MyWalks', label: 'My Walks', icon: 'footsteps-outline', activeIcon: 'footsteps' },
-  { name: 'Hosting', label: 'Hosting', icon: 'flag-outline', activeIcon: 'flag' },
-  { name: 'Profile', label: 'Profile', icon: 'person-outline', activeIcon: 'person' },
-];
+const TABS: Record<keyof TabParams, { label: string; icon: IconName; activeIcon: IconName }> = {
+  Discover: { label: 'Discover', icon: 'compass-outline', activeIcon: 'compass' },
+  MyWalks: { label: 'My Walks', icon: 'footsteps-outline', activeIcon: 'footsteps' },
+  Hosting: { label: 'Hosting', icon: 'flag-outline', activeIcon: 'flag' },
+  Profile: { label: 'Profile', icon: 'person-outline', activeIcon: 'person' },
+};
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  function selectTab({ key, name }: Route<string>): void {
+    // `useScrollToTop` listens for this event on the active tab.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View>
       <SharingBar />
       <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
-        {TABS.map(({ name, label, icon, activeIcon }) => {
-          const isActive = state.routes[state.index].name === name;
+        {state.routes.map((route, index) => {
+          const { label, icon, activeIcon } = TABS[route.name as keyof TabParams];
+          const isActive = index === state.index;
           return (
             <Touchable
-              key={name}
+              key={route.key}
               role="tab"
               aria-label={label}
               aria-selected={isActive}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => selectTab(route)}
               style={styles.tab}
             >
               <View style={[styles.indicator, isActive && styles.activeIndicator]}>

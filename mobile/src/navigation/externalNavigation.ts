@@ -1,4 +1,5 @@
 import { CommonActions, createNavigationContainerRef, type NavigationAction } from '@react-navigation/native';
+import { closeModals } from '../stores/modalStore.ts';
 import type { MainStackParams } from './routes.ts';
 
 /** Matches `sidelight://w/<id>` and `PUBLIC_URL/w/<id>`. */
@@ -16,6 +17,7 @@ export function openScreen<Name extends keyof MainStackParams>(name: Name, param
 
 export function dispatchPendingNavigation(): void {
   if (!pendingAction || !navigationRef.isReady()) return;
+  closeModals();
   navigationRef.dispatch(pendingAction);
   pendingAction = null;
 }

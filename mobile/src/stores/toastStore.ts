@@ -4,12 +4,14 @@ import type { IconName } from '../components/Icon.tsx';
 import type { ColorName } from '../config/theme.ts';
 import { playErrorHaptic, playSuccessHaptic } from '../utils/haptics.ts';
 
-interface Toast {
+export interface Toast {
   icon: IconName;
   iconColor?: ColorName;
   title?: string;
   message: string;
   onPress?: () => void;
+  /** Shown at the bottom of the screen, where touches pass through it, instead of over the header. */
+  isConfirmation?: boolean;
 }
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
@@ -24,7 +26,7 @@ export function hideToast(): void {
 
 export function showSuccessToast(message: string): void {
   playSuccessHaptic();
-  showToast({ icon: 'checkmark-circle', iconColor: 'success', message });
+  showToast({ icon: 'checkmark-circle', iconColor: 'success', message, isConfirmation: true });
 }
 
 export function showFailureToast(content: Omit<Toast, 'icon' | 'iconColor'>): void {

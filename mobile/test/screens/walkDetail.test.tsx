@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createEndedWalk,
   createLiveWalk,
@@ -154,6 +154,26 @@ describe('Walk Detail', () => {
     await enterText('Six-digit code', await backend.fetchLatestCode(user.email));
 
     expect(await screen.findByText('Request spot')).toBeOnTheScreen();
+  });
+
+  it('hides the screen from screen readers while a sheet is open', async () => {
+    await openWalk((await createPublishedWalk(backend)).walk);
+
+    await pressButton('More actions');
+
+    await screen.findByText('Report walk');
+    expect(screen.queryByRole('button', { name: 'Request spot' })).not.toBeOnTheScreen();
+  });
+
+  it('closes an open sheet when a link leads to another walk', async () => {
+    const { walk: linkedWalk } = await createPublishedWalk(backend, { title: 'Opera roof' });
+    const device = await openWalk((await createPublishedWalk(backend)).walk);
+    await pressButton('More actions');
+
+    await act(async () => device.system.emitLink(`sidelight://w/${linkedWalk.id}`));
+
+    await screen.findByRole('heading', { name: 'Opera roof' });
+    expect(screen.queryByText('Report walk')).not.toBeOnTheScreen();
   });
 
   it('reports a walk that does not exist', async () => {

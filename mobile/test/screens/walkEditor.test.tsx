@@ -70,7 +70,7 @@ describe('a new walk', () => {
 
     await pressButton('Save draft');
 
-    await screen.findByText('Draft saved');
+    await screen.findByText('Draft saved.');
     expect(await fetchHostedWalks(host)).toMatchObject([
       { title: 'First blossoms', capacity: 41, startAt: '2090-05-01T21:00:00.000Z', endAt: '2090-05-01T23:00:00.000Z' },
     ]);
@@ -96,7 +96,7 @@ describe('a new walk', () => {
 
     await pressButton('Save draft');
 
-    await screen.findByText('Draft saved');
+    await screen.findByText('Draft saved.');
     expect(await fetchHostedWalks(host)).toHaveLength(1);
   });
 
@@ -140,7 +140,7 @@ describe('a draft', () => {
     await pickMeetingPoint();
     await pressButton('Save draft');
 
-    await screen.findByText('Draft saved');
+    await screen.findByText('Draft saved.');
     expect(await fetchHostedWalks(host)).toMatchObject([{ startAt: '2027-03-06T15:30:00.000Z' }]);
   });
 
@@ -166,7 +166,7 @@ describe('a draft', () => {
     await pressButton('Remove cover');
     await pressButton('Save draft');
 
-    await screen.findByText('Draft saved');
+    await screen.findByText('Draft saved.');
     expect(await fetchHostedWalks(host)).toMatchObject([{ coverUrl: null }]);
   });
 
@@ -215,7 +215,7 @@ describe('a published walk', () => {
     await enterText('Title', 'Harbour mist');
     await pressButton('Save changes');
 
-    await screen.findByText('Changes saved');
+    await screen.findByText('Changes saved.');
     expect(await fetchHostedWalks(host)).toMatchObject([{ title: 'Harbour mist' }]);
   });
 
@@ -238,7 +238,7 @@ describe('a published walk', () => {
     await drawRoute();
     await pressButton('Save changes');
 
-    await screen.findByText('Changes saved');
+    await screen.findByText('Changes saved.');
     expect((await host.get(`/walks/${walk.id}`)).body.route.waypoints).toHaveLength(4);
   });
 });

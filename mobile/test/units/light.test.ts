@@ -1,5 +1,6 @@
 import { describeLight } from '../../src/components/light/lightDescription.ts';
-import { getGradientStops, getSunPosition, getTimelineLabels } from '../../src/components/light/timelineLayout.ts';
+import { getTimelineLabels, layOutLabels } from '../../src/components/light/timelineLabels.ts';
+import { getGradientStops, getSunPosition } from '../../src/components/light/timelineLayout.ts';
 import { registerDevice } from '../../src/device/device.ts';
 
 beforeAll(() => registerDevice({ system: { is24HourClock: () => true } }));
@@ -28,19 +29,23 @@ const EVENING = createLight(
   '19:00',
   { sunEvent: ['sunset', '18:06'] },
 );
-const MORNING = createLight({ '05:30': 'night', '05:57': 'blue_hour', '06:18': 'golden_hour' }, '07:00', {
-  sunEvent: ['sunrise', '06:34'],
-});
+const MORNING = createLight(
+  { '05:30': 'night', '05:57': 'blue_hour', '06:18': 'golden_hour', '07:20': 'daylight' },
+  '08:30',
+  {
+    sunEvent: ['sunrise', '06:34'],
+  },
+);
 const MIDDAY = createLight({ '12:00': 'daylight' }, '15:00', { sunEvent: ['sunset', '18:06'] });
 const NIGHT = createLight({ '20:00': 'night' }, '23:00', { sunEvent: ['sunset', '18:06'] });
 const POLAR_DAY = createLight({ '20:00': 'golden_hour' }, '23:00', { polarSeason: 'day' });
 const POLAR_NIGHT = createLight({ '12:00': 'blue_hour' }, '15:00', { polarSeason: 'night' });
 
 it.each([
-  ['Daylight, Golden hour 17:30, Sunset 18:06, Blue hour 18:22', EVENING],
-  ['Night, Blue hour 05:57, Golden hour 06:18, Sunrise 06:34', MORNING],
+  ['Daylight, Golden hour 17:30, Sunset 18:06, Blue hour 18:22, Night', EVENING],
+  ['Night, Blue hour 05:57, Sunrise 06:34, Golden hour until 07:20, Daylight', MORNING],
   ['Daylight, Sun sets at 18:06', MIDDAY],
-  ['Night, Sun set at 18:06', NIGHT],
+  ['Sun set at 18:06, Night', NIGHT],
   ['Golden hour, Midnight sun No sunset', POLAR_DAY],
   ['Blue hour, Polar night No sunrise', POLAR_NIGHT],
 ])('labels a timeline "%s"', (expectedText, light) => {
@@ -59,6 +64,19 @@ it.each([
   const { label, detail } = describeLight(light, new Date(toInstant(startTime)), new Date(toInstant(endTime)));
 
   expect(`${label} · ${detail}`).toBe(expectedText);
+});
+
+it('centres the label of a sunrise under the sun', () => {
+  const labels = layOutLabels(getTimelineLabels(MORNING), 360, 1);
+
+  const { left, width } = labels.find(({ label }) => label === 'Sunrise');
+  expect(left + width / 2).toBe(128);
+});
+
+it('omits night rather than blue hour from a narrow timeline', () => {
+  const labels = layOutLabels(getTimelineLabels(MORNING), 246, 1);
+
+  expect(labels.map(({ label }) => label)).toEqual(['Blue hour', 'Sunrise', 'Golden hour', 'Daylight']);
 });
 
 it('positions the sun by its time', () => {

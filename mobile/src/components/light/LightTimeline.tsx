@@ -5,17 +5,11 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { colors, radii, spacing } from '../../config/theme.ts';
 import { AppText } from '../AppText.tsx';
 import { Icon } from '../Icon.tsx';
-import {
-  getGradientStops,
-  getSunPosition,
-  getTimelineLabels,
-  getTimelinePosition,
-  type TimelineLabel,
-} from './timelineLayout.ts';
+import { getTimelineLabels } from './timelineLabels.ts';
+import { getGradientStops, getSunPosition, getTimelinePosition } from './timelineLayout.ts';
+import { MAX_LABEL_FONT_SCALE, TimelineLegend } from './TimelineLegend.tsx';
 
 const SUN_SIZE = 22;
-const TYPICAL_LABEL_WIDTH_PERCENT = 20;
-const MAX_LABEL_FONT_SCALE = 1.15;
 
 /** The light from shortly before a walk to shortly after it, for use on a card. */
 export function LightTimeline({ walk }: { walk: Pick<Walk, 'light' | 'startAt' | 'endAt'> }): ReactElement | null {
@@ -62,48 +56,6 @@ export function LightTimeline({ walk }: { walk: Pick<Walk, 'light' | 'startAt' |
   );
 }
 
-/** The free width is shared by the time between labels, so they follow the bar and never overlap. */
-function TimelineLegend({ labels }: { labels: TimelineLabel[] }): ReactElement {
-  return (
-    <View style={styles.legend}>
-      {labels.map(({ position, label, detail, color }, index) => (
-        <View
-          key={index}
-          style={[styles.legendCell, { flexGrow: getGapWeight(position, labels[index + 1]?.position) }]}
-        >
-          <View style={styles.legendText}>
-            <AppText
-              variant="badge"
-              weight="semibold"
-              color={color}
-              isCentered
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-            >
-              {label}
-            </AppText>
-            {detail !== null && (
-              <AppText
-                variant="badge"
-                weight="regular"
-                color="secondaryText"
-                isCentered
-                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-              >
-                {detail}
-              </AppText>
-            )}
-          </View>
-        </View>
-      ))}
-    </View>
-  );
-}
-
-/** The percentage of the bar up to `nextPosition` that the label at `position` leaves free. */
-function getGapWeight(position: number, nextPosition: number = 1): number {
-  return Math.max(0, (nextPosition - position) * 100 - TYPICAL_LABEL_WIDTH_PERCENT);
-}
-
 function toPercentage(fraction: number): DimensionValue {
   return `${fraction * 100}%`;
 }
@@ -125,7 +77,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.surface,
   },
-  legend: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
-  legendCell: { flexShrink: 1, flexDirection: 'row' },
-  legendText: { flexShrink: 1 },
 });

@@ -1,16 +1,6 @@
-import {
-  isNotableLight,
-  MINUTE_MS,
-  type LightKind,
-  type LightPeriod,
-  type SunEvent,
-  type WalkLight,
-} from '@sidelight/contracts';
-import { colors, type ColorName } from '../../config/theme.ts';
-import { formatTime } from '../../utils/timeFormat.ts';
-import { LIGHT_APPEARANCES, POLAR_SEASON_APPEARANCES, SUN_EVENT_APPEARANCES } from './lightAppearance.ts';
+import { MINUTE_MS, type LightKind, type LightPeriod, type SunEvent, type WalkLight } from '@sidelight/contracts';
+import { colors } from '../../config/theme.ts';
 
-const MAX_TRANSITION_LABEL_COUNT = 2;
 const MAX_BLEND_DURATION_MS = 25 * MINUTE_MS;
 
 const SKY_COLORS: Record<LightKind, string> = {
@@ -21,22 +11,9 @@ const SKY_COLORS: Record<LightKind, string> = {
 };
 const HORIZON_COLOR = '#FB8B3C';
 
-/** For a sun event before or after the time that the timeline covers. */
-const OUT_OF_RANGE_LABELS = {
-  sunrise: { before: 'Sun rose at', after: 'Sun rises at' },
-  sunset: { before: 'Sun set at', after: 'Sun sets at' },
-};
-
 interface GradientStop {
   position: number;
   color: string;
-}
-
-export interface TimelineLabel {
-  position: number;
-  label: string;
-  detail: string | null;
-  color: ColorName;
 }
 
 /** 0 at the start of the timeline and 1 at its end. */
@@ -65,45 +42,17 @@ export function getGradientStops(light: WalkLight): GradientStop[] {
   return stops.sort((first, second) => first.position - second.position);
 }
 
-/** The initial light, the sun event and the most notable changes of light, ordered by position. */
-export function getTimelineLabels(light: WalkLight): TimelineLabel[] {
-  const [initialLabel, ...transitionLabels] = light.periods.map((period, index) => ({
-    ...LIGHT_APPEARANCES[period.kind],
-    position: getTimelinePosition(light, period.startAt),
-    detail: index === 0 ? null : formatTime(period.startAt, period.startUtcOffsetMinutes),
-    priority: isNotableLight(period.kind) ? 1 : 0,
-  }));
-  const sunLabel = getSunLabel(light);
-  const getDistanceToSun = ({ position }: TimelineLabel): number => Math.abs(position - sunLabel.position);
-  const notableLabels = transitionLabels
-    .sort((first, second) => second.priority - first.priority || getDistanceToSun(first) - getDistanceToSun(second))
-    .slice(0, MAX_TRANSITION_LABEL_COUNT);
-  return [initialLabel, ...notableLabels, sunLabel].sort((first, second) => first.position - second.position);
+/** The part of `period` that has its colour. A sunrise or sunset within it shortens that part. */
+export function getColorRangeMs({ startAt, endAt }: LightPeriod, sunEvent: SunEvent | null): [number, number] {
+  const containedEvent = sunEvent && sunEvent.at > startAt && sunEvent.at < endAt ? sunEvent : null;
+  return [
+    Date.parse(containedEvent?.kind === 'sunrise' ? containedEvent.at : startAt),
+    Date.parse(containedEvent?.kind === 'sunset' ? containedEvent.at : endAt),
+  ];
 }
 
-/** The part of `period` that has its pure colour. It excludes the time in which the sun crosses the horizon. */
-function getUnblendedRangeMs({ startAt, endAt }: LightPeriod, sunEvent: SunEvent | null): number[] {
-  const containedEvent = sunEvent && sunEvent.at > startAt && sunEvent.at < endAt ? sunEvent : null;
-  const startMs = Date.parse(containedEvent?.kind === 'sunrise' ? containedEvent.at : startAt);
-  const endMs = Date.parse(containedEvent?.kind === 'sunset' ? containedEvent.at : endAt);
+function getUnblendedRangeMs(period: LightPeriod, sunEvent: SunEvent | null): number[] {
+  const [startMs, endMs] = getColorRangeMs(period, sunEvent);
   const blendDurationMs = Math.min(MAX_BLEND_DURATION_MS, (endMs - startMs) / 2);
   return [startMs + blendDurationMs, endMs - blendDurationMs];
-}
-
-function getSunLabel(light: WalkLight): TimelineLabel {
-  const { sunEvent, polarSeason } = light;
-  if (!sunEvent) {
-    return polarSeason === 'day'
-      ? { ...POLAR_SEASON_APPEARANCES.day, position: 1, detail: 'No sunset' }
-      : { ...POLAR_SEASON_APPEARANCES.night, position: 1, detail: 'No sunrise' };
-  }
-
-  const position = getTimelinePosition(light, sunEvent.at);
-  const sunLabel = {
-    ...SUN_EVENT_APPEARANCES[sunEvent.kind],
-    position,
-    detail: formatTime(sunEvent.at, sunEvent.utcOffsetMinutes),
-  };
-  if (getSunPosition(light) !== null) return sunLabel;
-  return { ...sunLabel, position: 1, label: OUT_OF_RANGE_LABELS[sunEvent.kind][position < 0 ? 'before' : 'after'] };
 }

@@ -11,14 +11,14 @@ import { Touchable } from '../Touchable.tsx';
 import { CoverScrim } from './CoverScrim.tsx';
 import { WalkCover } from './WalkCover.tsx';
 
-const OUTLINE_INSETS = { top: 16, right: 64, bottom: '58%', left: '40%' } as const;
+const OUTLINE_INSETS = { top: 16, right: 64, bottom: '45%', left: '40%' } as const;
 
 interface LiveWalkCardProps {
   walk: WalkSummary;
   subtitle: string;
   /** A small button at the bottom right. */
   action?: ReactNode;
-  /** Shown below the subtitle, on a solid background; must contain no control. */
+  /** Shown below the subtitle; must contain no control. */
   children?: ReactNode;
 }
 
@@ -33,20 +33,14 @@ export function LiveWalkCard({ walk, subtitle, action, children }: LiveWalkCardP
         pressedScale={1.03}
         style={StyleSheet.absoluteFill}
       >
-        <WalkCover
-          walk={walk}
-          size="full"
-          outlineInsets={OUTLINE_INSETS}
-          style={[styles.cover, children !== undefined && styles.shortCover]}
-        >
-          <CoverScrim color="surface" height="90%" />
-        </WalkCover>
+        <WalkCover walk={walk} size="full" outlineInsets={OUTLINE_INSETS} style={styles.cover} />
       </Touchable>
       <View style={styles.badges}>
         <LiveBadge label="Live now" />
         {walk.unreadMessageCount > 0 && <CountBadge count={walk.unreadMessageCount} icon="chatbubble" />}
       </View>
       <View style={styles.titleRow}>
+        <CoverScrim color="surface" height="100%" />
         <AppText variant="heading" weight="extrabold" numberOfLines={2} style={styles.title}>
           {walk.title}
         </AppText>
@@ -65,26 +59,26 @@ export function LiveWalkCard({ walk, subtitle, action, children }: LiveWalkCardP
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 184, borderColor: applyOpacity(colors.highlight, 0.4) },
-  cover: { flex: 1 },
-  shortCover: { marginBottom: 48 },
+  card: { borderColor: applyOpacity(colors.highlight, 0.4) },
+  cover: { flex: 1, marginBottom: spacing.xxl },
   badges: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     padding: 14,
-    paddingBottom: spacing.xxl,
+    paddingBottom: 0,
     pointerEvents: 'none',
   },
-  titleRow: { marginTop: 'auto', paddingHorizontal: 14, pointerEvents: 'none' },
+  titleRow: { paddingTop: 64, paddingHorizontal: 14, pointerEvents: 'none' },
   footer: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-end',
     gap: spacing.md,
     padding: 14,
-    paddingTop: spacing.xs,
+    paddingTop: 2,
+    backgroundColor: colors.surface,
     pointerEvents: 'box-none',
   },
-  text: { flex: 1, gap: 2, pointerEvents: 'none' },
+  text: { flex: 1, alignSelf: 'flex-start', gap: 2, pointerEvents: 'none' },
   title: { fontSize: 20, letterSpacing: -0.5 },
 });

@@ -61,10 +61,10 @@ function DecisionMenu({ walk, attendee }: AttendeeProps): ReactElement | null {
       <IconButton
         icon="ellipsis-horizontal"
         label={`Actions for ${attendee.user.displayName}`}
+        variant="plain"
         color="secondaryText"
         isBusy={pendingDecision !== null}
         onPress={() => setIsOpen(true)}
-        style={styles.menuButton}
       />
       {isOpen && <MenuSheet title={attendee.user.displayName} items={items} onClose={() => setIsOpen(false)} />}
       {sheet}
@@ -74,5 +74,4 @@ function DecisionMenu({ walk, attendee }: AttendeeProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
-  menuButton: { borderWidth: 0, backgroundColor: 'transparent' },
 });

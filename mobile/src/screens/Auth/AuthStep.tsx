@@ -40,7 +40,7 @@ export function AuthStep({ headerTitle, title, description, onBack, footer, chil
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.gutter, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   introduction: { gap: spacing.sm },
   footer: { gap: spacing.sm, marginTop: 'auto' },
 });

@@ -33,7 +33,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactE
               isInvalid && styles.invalidCell,
             ]}
           >
-            <AppText variant="display" maxFontSizeMultiplier={1.2} style={styles.digit}>
+            <AppText variant="display" style={styles.digit}>
               {code[index]}
             </AppText>
           </View>

@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText.tsx';
 import { Button } from '../../components/Button.tsx';
 import { TextField } from '../../components/TextField.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
-import { sizes } from '../../config/theme.ts';
+import { sizes, spacing } from '../../config/theme.ts';
 import type { AuthStackParams } from '../../navigation/routes.ts';
 import { signOut } from '../../services/session.service.ts';
 import { useCurrentUser } from '../../stores/sessionStore.ts';
@@ -31,6 +31,7 @@ export function DisplayNameScreen({ navigation }: StackScreenProps<AuthStackPara
   }
 
   function submitName(): void {
+    if (userUpdate.isPending) return;
     const { data: displayName, error: validationError } = displayNameSchema.safeParse(nameText);
     setErrorMessage(validationError?.issues[0].message);
     if (displayName)
@@ -41,7 +42,7 @@ export function DisplayNameScreen({ navigation }: StackScreenProps<AuthStackPara
     <AuthStep
       headerTitle="One last thing"
       title="What’s your name?"
-      description="So the group knows who to look out for."
+      description="So the group knows who to look out&nbsp;for."
       onBack={() => void signOut()}
       footer={
         <>
@@ -49,7 +50,7 @@ export function DisplayNameScreen({ navigation }: StackScreenProps<AuthStackPara
             <AppText variant="caption" color="secondaryText" isCentered>
               By continuing you accept the{' '}
               <AppText variant="caption" weight="bold" color="primaryTint">
-                community rules
+                community&nbsp;rules
               </AppText>
               .
             </AppText>
@@ -77,5 +78,10 @@ export function DisplayNameScreen({ navigation }: StackScreenProps<AuthStackPara
 }
 
 const styles = StyleSheet.create({
-  rulesLink: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  rulesLink: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    marginTop: -spacing.md,
+    marginBottom: -spacing.sm,
+  },
 });

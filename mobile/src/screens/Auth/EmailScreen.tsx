@@ -27,6 +27,7 @@ export function EmailScreen({ navigation }: StackScreenProps<AuthStackParams, 'E
   }
 
   function submitEmail(): void {
+    if (codeRequest.isPending) return;
     const { data: email, error: validationError } = emailSchema.safeParse(emailText);
     setErrorMessage(validationError?.issues[0].message);
     if (!email) return;

@@ -27,7 +27,7 @@ export function NamePreview({ userId, displayName }: { userId: string; displayNa
       </Svg>
       <View style={styles.halo}>
         <View style={styles.ring}>
-          <Avatar user={{ id: userId, displayName, avatarUrl: null }} size={56} />
+          <Avatar user={{ id: userId, displayName, avatarUrl: null }} size={48} />
         </View>
       </View>
       <View style={styles.nameTag}>
@@ -40,23 +40,25 @@ export function NamePreview({ userId, displayName }: { userId: string; displayNa
 }
 
 const styles = StyleSheet.create({
+  // Shrinks when the keyboard opens, so that the button stays above it.
   preview: {
-    height: 140,
+    flexGrow: 1,
+    minHeight: 100,
+    maxHeight: 140,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: mapColors.building,
     overflow: 'hidden',
   },
-  halo: { padding: spacing.sm, borderRadius: radii.round, backgroundColor: applyOpacity(colors.primary, 0.22) },
+  halo: { padding: 6, borderRadius: radii.round, backgroundColor: applyOpacity(colors.primary, 0.22) },
   ring: { padding: 3, borderRadius: radii.round, backgroundColor: colors.text },
   nameTag: {
     maxWidth: '80%',
     paddingHorizontal: spacing.md,
-    paddingVertical: 5,
+    paddingVertical: spacing.xs,
     borderRadius: radii.round,
     backgroundColor: colors.text,
   },

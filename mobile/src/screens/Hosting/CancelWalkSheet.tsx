@@ -22,7 +22,7 @@ export function CancelWalkSheet({ walk, onClose }: CancelWalkSheetProps): ReactE
   const recipients = recipientCount === 1 ? 'the person' : `the ${recipientCount} people`;
 
   function handleSuccess(): void {
-    showSuccessToast('Walk cancelled');
+    showSuccessToast('Walk cancelled.');
     onClose();
   }
 

@@ -20,7 +20,7 @@ export function HostedLiveWalkCard({ walk, now }: { walk: PublishedWalkSummary; 
           label="Check in"
           variant="tinted"
           size="small"
-          onPress={() => navigation.navigate('Attendees', { walkId: walk.id })}
+          onPress={() => navigation.navigate('Attendees', { walkId: walk.id, tab: 'confirmed' })}
         />
       }
     >
@@ -35,5 +35,5 @@ export function HostedLiveWalkCard({ walk, now }: { walk: PublishedWalkSummary; 
 }
 
 const styles = StyleSheet.create({
-  checkIns: { gap: spacing.sm, marginTop: spacing.md, marginBottom: spacing.xs },
+  checkIns: { gap: spacing.sm, marginTop: spacing.md, marginBottom: 6 },
 });

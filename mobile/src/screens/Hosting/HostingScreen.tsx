@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { getWalkPhase, type WalkSummary } from '@sidelight/contracts';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useHostedWalks } from '../../api/hosting.ts';
 import { getPagedItems } from '../../api/pagedQuery.ts';
@@ -17,7 +18,7 @@ import { useRefreshControl } from '../../hooks/useRefreshControl.tsx';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { HostedLiveWalkCard } from './HostedLiveWalkCard.tsx';
 import { HostedWalkRow } from './HostedWalkRow.tsx';
-import { groupHostedWalks } from './hostedWalkSections.ts';
+import { groupHostedWalks, type HostedWalkSection } from './hostedWalkSections.ts';
 import { HostingEmptyState } from './HostingEmptyState.tsx';
 import { HostingSkeleton } from './HostingSkeleton.tsx';
 
@@ -26,6 +27,8 @@ export function HostingScreen(): ReactElement {
   const query = useHostedWalks();
   const now = useCurrentTime();
   const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef<SectionList<WalkSummary, HostedWalkSection>>(null);
+  useScrollToTop(listRef);
   useRefetchOnFocus(query.refetch);
 
   function openNewWalk(): void {
@@ -48,6 +51,7 @@ export function HostingScreen(): ReactElement {
       </TabHeader>
       {query.data && <OfflineBanner />}
       <SectionList
+        ref={listRef}
         sections={groupHostedWalks(getPagedItems(query.data), now)}
         keyExtractor={(walk) => walk.id}
         renderItem={renderWalk}

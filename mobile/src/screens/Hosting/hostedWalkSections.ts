@@ -7,7 +7,7 @@ const SECTIONS: { title: string; phases: WalkPhase[] }[] = [
   { title: 'Ended', phases: ['ended', 'cancelled'] },
 ];
 
-interface HostedWalkSection {
+export interface HostedWalkSection {
   key: string;
   title: string;
   data: WalkSummary[];

@@ -1,6 +1,14 @@
-import { formatCount, getWalkPhase, validateWalk, type DraftWalkSummary, type WalkSummary } from '@sidelight/contracts';
+import {
+  formatCount,
+  getRemainingCapacity,
+  getWalkPhase,
+  validateWalk,
+  type DraftWalkSummary,
+  type WalkSummary,
+} from '@sidelight/contracts';
 import type { IconName } from '../../components/Icon.tsx';
 import type { ColorName } from '../../config/theme.ts';
+import type { AttendeeTab } from '../../navigation/routes.ts';
 import { formatTimeWindow, formatWalkDay, type WalkTimes } from '../../utils/timeFormat.ts';
 
 interface HostedWalkStatus {
@@ -27,6 +35,16 @@ export function getHostedWalkStatus(walk: WalkSummary, now: Date): HostedWalkSta
     return { icon: 'images', label: walk.photoCount > 0 ? formatCount(walk.photoCount, 'photo') : 'No photos yet' };
   }
   return { icon: 'people', label: `${walk.confirmedCount} of ${walk.capacity}` };
+}
+
+/** The people whom the host can decide on before the walk, and the tab of Attendees that lists them. */
+export function getPendingReview(walk: WalkSummary, now: Date): { label: string; tab: AttendeeTab } | null {
+  if (getWalkPhase(walk, now) !== 'upcoming') return null;
+  if (walk.requestCount > 0) return { label: formatCount(walk.requestCount, 'request'), tab: 'requested' };
+
+  const remainingCapacity = getRemainingCapacity(walk);
+  if (walk.waitlistCount === 0 || remainingCapacity === 0) return null;
+  return { label: `${walk.waitlistCount} waiting, ${formatCount(remainingCapacity, 'spot')} free`, tab: 'waitlisted' };
 }
 
 function hasTimes(walk: WalkSummary): walk is WalkSummary & WalkTimes {

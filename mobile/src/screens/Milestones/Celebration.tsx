@@ -9,7 +9,7 @@ import { Button } from '../../components/Button.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
 import { colors, spacing } from '../../config/theme.ts';
 import { useBottomPadding } from '../../hooks/useBottomPadding.ts';
-import { useHardwareBack } from '../../hooks/useHardwareBack.ts';
+import { useModalRegistration } from '../../hooks/useModalRegistration.ts';
 import { playSuccessHaptic } from '../../utils/haptics.ts';
 import { Glow } from './artwork/Glow.tsx';
 import { CelebrationCard } from './CelebrationCard.tsx';
@@ -28,7 +28,7 @@ export function Celebration({ milestone, onClose }: { milestone: OwnMilestone; o
   const paddingBottom = useBottomPadding();
   const { headline, summary } = CELEBRATION_TEXTS[milestone.key];
   const message = `${summary} ${milestone.shortName} is on your shelf.`;
-  useHardwareBack(onClose);
+  useModalRegistration(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -5,6 +5,8 @@ import { BottomBar } from '../../components/BottomBar.tsx';
 import { Button } from '../../components/Button.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
 import { colors, radii, sizes, spacing } from '../../config/theme.ts';
+import { useAppNavigation } from '../../navigation/routes.ts';
+import { getPendingReview } from '../Hosting/hostedWalkText.ts';
 import { BarSummary } from './BarSummary.tsx';
 import type { WalkActions } from './useWalkActions.ts';
 
@@ -15,8 +17,15 @@ interface HostBarProps {
 }
 
 export function HostBar({ walk, now, actions: { openScreen } }: HostBarProps): ReactElement {
+  const navigation = useAppNavigation();
   const isLive = getWalkPhase(walk, now) === 'live';
   const hasRequests = walk.requestCount > 0;
+
+  function openAttendees(): void {
+    const fallbackTab = walk.confirmedCount > 1 ? 'confirmed' : undefined;
+    navigation.navigate('Attendees', { walkId: walk.id, tab: getPendingReview(walk, now)?.tab ?? fallbackTab });
+  }
+
   return (
     <BottomBar>
       {isLive ? (
@@ -28,7 +37,7 @@ export function HostBar({ walk, now, actions: { openScreen } }: HostBarProps): R
           detailColor={hasRequests ? 'primaryTint' : 'secondaryText'}
         />
       )}
-      <Button label={isLive ? 'Check in' : 'Attendees'} onPress={() => openScreen('Attendees')} style={styles.button} />
+      <Button label={isLive ? 'Check in' : 'Attendees'} onPress={openAttendees} style={styles.button} />
       <IconButton
         icon="create-outline"
         label="Edit"

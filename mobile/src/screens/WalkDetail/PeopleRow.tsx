@@ -25,7 +25,7 @@ export function PeopleRow({ walk }: { walk: Walk }): ReactElement {
         title={`You and ${formatCount(members.length - 1, 'other')}`}
         subtitle={`Hosted by ${isHost ? 'you' : hostName}`}
         hasChevron
-        onPress={() => navigation.navigate('Attendees', { walkId: walk.id })}
+        onPress={() => navigation.navigate('Attendees', { walkId: walk.id, tab: 'confirmed' })}
       />
     );
   }

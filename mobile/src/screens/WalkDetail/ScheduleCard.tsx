@@ -7,7 +7,7 @@ import { LightTimeline } from '../../components/light/LightTimeline.tsx';
 import { formatDayName, formatLongDate } from '../../components/walk/walkDateFormat.ts';
 import { colors, radii, sizes, spacing } from '../../config/theme.ts';
 import { formatDuration } from '../../utils/numberFormat.ts';
-import { formatDate, formatTimeWindow, type WalkTimes } from '../../utils/timeFormat.ts';
+import { formatDate, formatTimeWindow, getRelativeDayName, type WalkTimes } from '../../utils/timeFormat.ts';
 
 /** A draft can lack either time, or end before it starts. */
 function hasTimeWindow(walk: Walk): walk is Walk & WalkTimes {
@@ -18,6 +18,7 @@ export function ScheduleCard({ walk, now }: { walk: Walk; now: Date }): ReactEle
   if (!hasTimeWindow(walk)) return null;
 
   const durationMinutes = Math.round((Date.parse(walk.endAt) - Date.parse(walk.startAt)) / MINUTE_MS);
+  const isDayRelative = getRelativeDayName(walk.startAt, now, walk.startUtcOffsetMinutes) !== null;
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -30,10 +31,14 @@ export function ScheduleCard({ walk, now }: { walk: Walk; now: Date }): ReactEle
           </AppText>
         </View>
         <View style={styles.text}>
-          <AppText variant="strong">
-            {formatDayName(walk, now)}, {formatTimeWindow(walk)}
-          </AppText>
+          <View accessible style={styles.title}>
+            <AppText variant="strong">{formatDayName(walk, now)},</AppText>
+            <AppText variant="strong" style={styles.timeWindow}>
+              {formatTimeWindow(walk)}
+            </AppText>
+          </View>
           <AppText variant="caption" color="secondaryText">
+            {isDayRelative && formatDate(walk.startAt, 'EEEE ', walk.startUtcOffsetMinutes)}
             {formatLongDate(walk, now)} · {formatDuration(durationMinutes)}
           </AppText>
         </View>
@@ -56,4 +61,6 @@ const styles = StyleSheet.create({
   },
   dayNumber: { lineHeight: 20 },
   text: { flex: 1 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  timeWindow: { flexShrink: 1 },
 });

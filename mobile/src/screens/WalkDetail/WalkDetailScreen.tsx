@@ -2,6 +2,7 @@ import type { Walk } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type RefreshControlProps } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWalk } from '../../api/walks.ts';
 import { CoverTopBar } from '../../components/CoverTopBar.tsx';
 import { ErrorState } from '../../components/ErrorState.tsx';
@@ -25,7 +26,7 @@ import { WalkSheets } from './WalkSheets.tsx';
 
 export function WalkDetailScreen({ route }: ScreenProps<'WalkDetail'>): ReactElement {
   const query = useWalk(route.params.walkId);
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(query.refetch, useSafeAreaInsets().top);
   const walk = getUsableData(query);
 
   if (walk) return <WalkDetail walk={walk} refreshControl={refreshControl} />;

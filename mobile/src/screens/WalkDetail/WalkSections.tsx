@@ -26,7 +26,10 @@ interface WalkSectionsProps {
 }
 
 export function WalkSections({ walk, status, now, actions }: WalkSectionsProps): ReactElement {
-  const canInvite = isWalkMember(walk) && getWalkPhase(walk, now) === 'upcoming';
+  const isUpcoming = getWalkPhase(walk, now) === 'upcoming';
+  const canInvite = isWalkMember(walk) && isUpcoming;
+  // Until the Live Map opens, the time matters more than the members' cards.
+  const isScheduleFirst = isUpcoming && !isSharingWindowOpen(walk, now);
   // On the way to the walk, a member needs the meeting point before the route.
   const isMeetingPointFirst = isWalkMember(walk) && isSharingWindowOpen(walk, now);
 
@@ -36,8 +39,9 @@ export function WalkSections({ walk, status, now, actions }: WalkSectionsProps):
         <OfflineBanner style={styles.offlineBanner} />
         <StatusNotice walk={walk} status={status} />
         <PeopleRow walk={walk} />
+        {isScheduleFirst && <ScheduleCard walk={walk} now={now} />}
         {walk.status !== 'draft' && isWalkMember(walk) && <MemberCards walk={walk} />}
-        <ScheduleCard walk={walk} now={now} />
+        {!isScheduleFirst && <ScheduleCard walk={walk} now={now} />}
       </View>
       {isMeetingPointFirst && <MeetingPointSection walk={walk} />}
       <RouteSection walk={walk} />

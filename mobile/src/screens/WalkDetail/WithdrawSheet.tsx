@@ -47,7 +47,7 @@ export function WithdrawSheet({ walk, onClose }: { walk: Walk; onClose: () => vo
   if (!text) return null;
   const { successMessage, ...sheetText } = text;
 
-  function withdraw(): void {
+  function submitWithdrawal(): void {
     withdrawal.mutate(undefined, {
       onSuccess() {
         showSuccessToast(successMessage);
@@ -61,7 +61,7 @@ export function WithdrawSheet({ walk, onClose }: { walk: Walk; onClose: () => vo
       icon="exit-outline"
       {...sheetText}
       isBusy={withdrawal.isPending}
-      onConfirm={withdraw}
+      onConfirm={submitWithdrawal}
       onClose={onClose}
     />
   );

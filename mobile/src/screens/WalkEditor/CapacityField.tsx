@@ -48,6 +48,7 @@ export function CapacityField({
         <AppTextInput
           aria-label="Spots, including you"
           inputMode="numeric"
+          enterKeyHint="done"
           maxLength={String(MAX_CAPACITY).length}
           maxFontSizeMultiplier={1.1}
           selectTextOnFocus

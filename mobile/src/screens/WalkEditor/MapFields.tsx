@@ -7,7 +7,8 @@ import { MeetingPin } from '../../components/map/MeetingPin.tsx';
 import { RouteOutline } from '../../components/map/RouteOutline.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { mapColors, radii, spacing } from '../../config/theme.ts';
-import { formatDistance, formatDuration } from '../../utils/numberFormat.ts';
+import { formatDistance } from '../../utils/numberFormat.ts';
+import { formatEstimate } from '../Route/routeFormat.ts';
 import { FormField, getFrameStyle } from './FormField.tsx';
 
 const PICTURE_SIZE = 64;
@@ -78,7 +79,7 @@ export function RouteField({
       label="Route"
       picture={<RouteOutline coordinates={route.geometry} width={OUTLINE_SIZE} height={OUTLINE_SIZE} />}
       title={stopCount > 0 ? `${distance} · ${formatCount(stopCount, 'stop')}` : distance}
-      subtitle={`About ${formatDuration(estimateDurationMinutes(route.distanceM, stopCount))} at a photo pace`}
+      subtitle={`Takes ${formatEstimate(estimateDurationMinutes(route.distanceM, stopCount))}`}
       {...fieldProps}
     />
   );

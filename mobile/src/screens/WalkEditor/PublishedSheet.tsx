@@ -27,7 +27,7 @@ export function PublishedSheet({ walk, onInvite, onClose }: PublishedSheetProps)
   return (
     <Sheet label="Your walk is on" onClose={onClose}>
       <WalkCover walk={walk} size="full" outlineInsets={OUTLINE_INSETS} style={styles.cover}>
-        <CoverScrim color="background" height="80%" />
+        <CoverScrim color="background" height="85%" />
         <Badge label="Published" icon="checkmark-circle" iconColor="success" isOverlay />
         <View>
           <AppText variant="heading" weight="extrabold" numberOfLines={2}>
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     minHeight: 168,
     alignItems: 'flex-start',
     justifyContent: 'space-between',
+    gap: spacing.xl,
     padding: 14,
     borderRadius: radii.card,
     borderWidth: 1,

@@ -12,7 +12,7 @@ export function DeleteDraftButton({ walkId, onDeleted }: { walkId: string; onDel
   const deletion = useDeleteDraft(walkId);
 
   function handleSuccess(): void {
-    showSuccessToast('Draft deleted');
+    showSuccessToast('Draft deleted.');
     setIsSheetOpen(false);
     onDeleted();
   }

@@ -109,7 +109,7 @@ function TimeTile({ label, value, now, isInvalid, isLocked, onPress }: TimeTileP
       </View>
       <AppText variant="title" color={timeColor}>
         {digits}
-        <AppText variant="label" weight="bold" color={timeColor}>
+        <AppText variant="title" weight="bold" color={timeColor} style={styles.dayPeriod}>
           {dayPeriod}
         </AppText>
       </AppText>
@@ -123,5 +123,6 @@ function TimeTile({ label, value, now, isInvalid, isLocked, onPress }: TimeTileP
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: 10 },
   tile: { flex: 1, paddingHorizontal: 14, paddingTop: 10, paddingBottom: spacing.md },
+  dayPeriod: { fontSize: 14, letterSpacing: 0 },
   tileHeader: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -38,10 +38,10 @@ export function WalkEditor({ walk }: { walk?: Walk }): ReactElement {
   function handleSaved(savedWalk: Walk, action: SubmitAction): void {
     allowRemoval();
     if (savedWalk.status === 'draft') {
-      showSuccessToast('Draft saved');
+      showSuccessToast('Draft saved.');
       openHostingTab();
     } else if (action === 'saveChanges') {
-      showSuccessToast('Changes saved');
+      showSuccessToast('Changes saved.');
       navigation.goBack();
     } else {
       playSuccessHaptic();

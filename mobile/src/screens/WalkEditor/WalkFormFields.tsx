@@ -3,7 +3,7 @@ import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNod
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Notice } from '../../components/Notice.tsx';
-import { TextField } from '../../components/TextField.tsx';
+import { TextField, type TextFieldProps } from '../../components/TextField.tsx';
 import { spacing } from '../../config/theme.ts';
 import { CapacityField } from './CapacityField.tsx';
 import { CoverField } from './CoverField.tsx';
@@ -42,6 +42,7 @@ export function WalkFormFields({
   const [fieldViews] = useState(() => new Map<EditableWalkField, View | null>());
   const openMapScreen = useMapScreens(form, changeForm);
   const confirmedCount = walk?.confirmedCount ?? 1;
+  const isCopy = walk?.status === 'draft' && walk.sourceWalkId !== null;
   const hasEnded = 'title' in lockReasons;
   const hasCoverField = !('cover' in lockReasons) || walk?.coverUrl !== null;
 
@@ -59,6 +60,17 @@ export function WalkFormFields({
     return (view) => fields.forEach((field) => fieldViews.set(field, view));
   }
 
+  function getTextFieldProps(field: 'title' | 'description'): Omit<TextFieldProps, 'label'> {
+    const isLocked = field in lockReasons;
+    return {
+      value: form[field],
+      error: errors[field],
+      icon: isLocked ? 'lock-closed' : undefined,
+      readOnly: isLocked,
+      onChangeText: (text) => changeForm({ [field]: text }),
+    };
+  }
+
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
@@ -68,6 +80,14 @@ export function WalkFormFields({
     >
       <View ref={contentRef} collapsable={false} style={[styles.content, isSaving && styles.saving]}>
         {hasEnded && <Notice icon="lock-closed" color="secondaryText" title="Ended" message={lockReasons.title} />}
+        {isCopy && (
+          <Notice
+            icon="repeat"
+            color="primaryTint"
+            title="Hosting again"
+            message="Check the date and publish. Then you can invite the same group."
+          />
+        )}
         {hasCoverField && (
           <View ref={registerFields('cover')} collapsable={false}>
             <CoverField
@@ -85,12 +105,8 @@ export function WalkFormFields({
           <TextField
             label="Title"
             placeholder="The harbour at blue hour"
-            icon={'title' in lockReasons ? 'lock-closed' : undefined}
-            value={form.title}
             lengthLimit={MAX_TITLE_LENGTH}
-            error={errors.title}
-            readOnly={'title' in lockReasons}
-            onChangeText={(title) => changeForm({ title })}
+            {...getTextFieldProps('title')}
             enterKeyHint="done"
           />
         </View>
@@ -98,12 +114,8 @@ export function WalkFormFields({
           <TextField
             label="Description"
             placeholder="What you’ll shoot and what to bring"
-            icon={'description' in lockReasons ? 'lock-closed' : undefined}
-            value={form.description}
             lengthLimit={MAX_DESCRIPTION_LENGTH}
-            error={errors.description}
-            readOnly={'description' in lockReasons}
-            onChangeText={(description) => changeForm({ description })}
+            {...getTextFieldProps('description')}
             multiline
           />
         </View>
