@@ -3,7 +3,7 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
 const DEFAULT_POSTGRES_PORT = 5432;
 
-export interface TcpProxy {
+interface TcpProxy {
   /** `targetUrl` with the proxy's address. */
   url: string;
   /** Stops forwarding on the open connections without closing them, as a lost signal does. New connections work. */
