@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { AppText } from '../../components/AppText.tsx';
+import { KeyboardAvoidingBody } from '../../components/KeyboardAvoidingBody.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { ScreenHeader } from '../../components/ScreenHeader.tsx';
 import { spacing } from '../../config/theme.ts';
@@ -22,7 +22,7 @@ export function AuthStep({ headerTitle, title, description, onBack, footer, chil
   return (
     <Screen>
       <ScreenHeader title={headerTitle} onBack={onBack} />
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={spacing.lg - paddingBottom} style={styles.body}>
+      <KeyboardAvoidingBody>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { paddingBottom }]}>
           <View style={styles.introduction}>
             <AppText role="heading" variant="display">
@@ -33,13 +33,12 @@ export function AuthStep({ headerTitle, title, description, onBack, footer, chil
           {children}
           <View style={styles.footer}>{footer}</View>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </KeyboardAvoidingBody>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   introduction: { gap: spacing.sm },
   footer: { gap: spacing.sm, marginTop: 'auto' },

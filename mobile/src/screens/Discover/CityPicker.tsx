@@ -1,13 +1,13 @@
 import type { City } from '@sidelight/contracts';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useCitySearch } from '../../api/geo.ts';
 import { getErrorMessage } from '../../api/requestError.ts';
 import { AppText } from '../../components/AppText.tsx';
-import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
+import { KeyboardAvoidingBody } from '../../components/KeyboardAvoidingBody.tsx';
 import { Notice } from '../../components/Notice.tsx';
+import { RetryNotice } from '../../components/RetryNotice.tsx';
 import { SearchField } from '../../components/SearchField.tsx';
 import { RowListSkeleton } from '../../components/Skeleton.tsx';
 import { radii, sizes, spacing } from '../../config/theme.ts';
@@ -37,7 +37,7 @@ export function CityPicker({ autoFocus, onSelect, children }: CityPickerProps): 
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.picker}>
+    <KeyboardAvoidingBody>
       <ScrollView
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -71,24 +71,14 @@ export function CityPicker({ autoFocus, onSelect, children }: CityPickerProps): 
           Cities from GeoNames, CC BY 4.0
         </AppText>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingBody>
   );
 }
 
 function CityResults({ searchText, onSelect }: { searchText: string; onSelect: (city: City) => void }): ReactElement {
   const { data: cities, error, refetch } = useCitySearch(searchText);
 
-  if (error) {
-    return (
-      <Notice
-        icon="alert-circle"
-        color="warning"
-        title="The search didn’t work"
-        message={getErrorMessage(error)}
-        action={<Button label="Retry" variant="secondary" size="small" onPress={() => void refetch()} />}
-      />
-    );
-  }
+  if (error) return <RetryNotice title="The search didn’t work" message={getErrorMessage(error)} onRetry={refetch} />;
   if (!cities) {
     return (
       <Card>
@@ -110,7 +100,6 @@ function CityResults({ searchText, onSelect }: { searchText: string; onSelect: (
 }
 
 const styles = StyleSheet.create({
-  picker: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   field: { minHeight: sizes.field, borderRadius: radii.field },
   remainingSpace: { flexGrow: 1, justifyContent: 'center' },
