@@ -188,7 +188,7 @@ test('album and photo loading from a notification', async ({ openApp, backend })
   await captureScreen(page, 'album/album-loading-screen');
 
   await pressButton(page, 'Back');
-  await page.getByRole('button', { name: /commented/ }).click();
+  await page.getByRole('button', { name: /left a comment/ }).click();
   await captureScreen(page, 'album/photo-loading');
 });
 

@@ -61,6 +61,15 @@ describe('the list', () => {
     await waitFor(() => expect(getRowNames()).toEqual(['Noor Haddad', 'Theo Lindqvist']));
   });
 
+  it('opens a profile from the avatar of a row', async () => {
+    const { maya, noor } = await createConnectedUsers(backend);
+    await launchScreen(maya, 'Connections');
+
+    await pressButton('Noor Haddad’s profile');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'UserProfile', params: { userId: noor.id } });
+  });
+
   it('says why a row matches a search', async () => {
     await launchScreen((await createHistory()).maya, 'Connections');
 

@@ -27,7 +27,14 @@ export function FigureTiles({ figures }: { figures: Figure[] }): ReactElement {
           <AppText variant={isCompact ? 'heading' : 'title'} weight="extrabold" numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </AppText>
-          <AppText variant="badge" weight="medium" color="secondaryText" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="badge"
+            weight="medium"
+            color="secondaryText"
+            maxFontSizeMultiplier={1.2}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {label}
           </AppText>
         </View>

@@ -2,8 +2,8 @@ import type { PhotoComment } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
-import { Avatar } from '../../components/Avatar.tsx';
 import { Icon } from '../../components/Icon.tsx';
+import { AvatarButton } from '../../components/people/AvatarButton.tsx';
 import { LinkedText } from '../../components/people/LinkedText.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { sizes, spacing } from '../../config/theme.ts';
@@ -22,9 +22,7 @@ export function CommentRow({ comment: { author, body, createdAt }, now, onOpenMe
 
   return (
     <View style={styles.row}>
-      <Touchable aria-label={`${author.displayName}’s profile`} onPress={openProfile} style={styles.control}>
-        <Avatar user={author} size={32} />
-      </Touchable>
+      <AvatarButton user={author} size={32} style={styles.avatar} />
       <View style={styles.text}>
         <View accessible style={styles.heading}>
           <AppText variant="caption" weight="semibold" numberOfLines={1} onPress={openProfile} style={styles.name}>
@@ -41,7 +39,7 @@ export function CommentRow({ comment: { author, body, createdAt }, now, onOpenMe
       <Touchable
         aria-label={`Options for the comment by ${author.displayName}`}
         onPress={onOpenMenu}
-        style={styles.control}
+        style={styles.menuButton}
       >
         <Icon name="ellipsis-horizontal" size={16} color="secondaryText" />
       </Touchable>
@@ -57,7 +55,8 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     paddingVertical: 5,
   },
-  control: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  avatar: { margin: 6 },
+  menuButton: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   text: { flex: 1, paddingLeft: 6, paddingTop: spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   name: { flexShrink: 1 },

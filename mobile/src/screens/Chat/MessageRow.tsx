@@ -2,9 +2,8 @@ import type { Message, UserSummary } from '@sidelight/contracts';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
-import { Avatar } from '../../components/Avatar.tsx';
-import { Touchable } from '../../components/Touchable.tsx';
-import { applyOpacity, colors, radii, sizes, spacing } from '../../config/theme.ts';
+import { AvatarButton } from '../../components/people/AvatarButton.tsx';
+import { applyOpacity, colors, radii, spacing } from '../../config/theme.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { AVATAR_SIZE } from './bubbleStyles.ts';
 import { MessageBubble } from './MessageBubble.tsx';
@@ -36,7 +35,7 @@ export const MessageRow = memo(function MessageRow({
         hasTime={isLastInGroup}
         onSelect={onSelect}
       />
-      {!isOwn && isLastInGroup && <AuthorAvatar user={message.user} />}
+      {!isOwn && isLastInGroup && <AvatarButton user={message.user} size={AVATAR_SIZE} style={styles.avatar} />}
     </View>
   );
 });
@@ -63,22 +62,6 @@ function AuthorName({ user, isHost }: { user: UserSummary; isHost: boolean }): R
         </View>
       )}
     </View>
-  );
-}
-
-function AuthorAvatar({ user }: { user: UserSummary }): ReactElement {
-  const navigation = useAppNavigation();
-  const avatar = <Avatar user={user} size={AVATAR_SIZE} />;
-  if (user.isDeleted) return <View style={styles.avatar}>{avatar}</View>;
-  return (
-    <Touchable
-      aria-label={`${user.displayName}’s profile`}
-      hitSlop={(sizes.touchTarget - AVATAR_SIZE) / 2}
-      onPress={() => navigation.navigate('UserProfile', { userId: user.id })}
-      style={styles.avatar}
-    >
-      {avatar}
-    </Touchable>
   );
 }
 

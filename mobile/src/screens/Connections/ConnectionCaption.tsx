@@ -7,8 +7,8 @@ import { spacing } from '../../config/theme.ts';
 import { formatTimeSinceWalk } from '../../utils/peopleFormat.ts';
 import { getServerTime } from '../../utils/serverClock.ts';
 
-/** Below this window width, the "Last:" label would leave only a few letters of the walk's title. */
-const MIN_WIDTH_FOR_LABEL = 360;
+/** Below this window width, the label and the age would leave only a few letters of the walk's title. */
+const MIN_WIDTH_FOR_FULL_CAPTION = 360;
 
 /** The text of `ConnectionCaption`, for screen readers. */
 export function describeConnection({ match, lastWalk }: Connection): string {
@@ -30,12 +30,20 @@ export function ConnectionCaption({ connection: { match, lastWalk } }: { connect
     );
   }
 
+  if (width / fontScale < MIN_WIDTH_FOR_FULL_CAPTION) {
+    return (
+      <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+        {lastWalk.title}
+      </AppText>
+    );
+  }
+
   return (
     <View style={styles.lastWalk}>
       <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.truncatedText}>
-        {width / fontScale >= MIN_WIDTH_FOR_LABEL ? `Last: ${lastWalk.title}` : lastWalk.title}
+        {`Last: ${lastWalk.title}`}
       </AppText>
-      <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2} style={styles.age}>
+      <AppText variant="caption" color="secondaryText" style={styles.age}>
         · {formatTimeSinceWalk(lastWalk.startAt, getServerTime())}
       </AppText>
     </View>

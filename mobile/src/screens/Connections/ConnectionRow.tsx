@@ -2,7 +2,6 @@ import { formatCount, type Connection } from '@sidelight/contracts';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
-import { Touchable } from '../../components/Touchable.tsx';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { ConnectionCaption, describeConnection } from './ConnectionCaption.tsx';
 import { PersonRow } from './PersonRow.tsx';
@@ -11,26 +10,22 @@ export const ConnectionRow = memo(function ConnectionRow({ connection }: { conne
   const navigation = useAppNavigation();
   const { user, sharedWalkCount } = connection;
   return (
-    <Touchable
+    <PersonRow
       aria-label={`${user.displayName}, ${formatCount(sharedWalkCount, 'walk')}. ${describeConnection(connection)}`}
-      pressedScale={0.98}
       onPress={() => navigation.navigate('ConnectionDetail', { userId: user.id })}
-    >
-      <PersonRow
-        user={user}
-        caption={<ConnectionCaption connection={connection} />}
-        trailing={
-          <View style={styles.walkCount}>
-            <AppText variant="heading" weight="extrabold">
-              {sharedWalkCount}
-            </AppText>
-            <AppText variant="badge" weight="medium" color="secondaryText">
-              {sharedWalkCount === 1 ? 'walk' : 'walks'}
-            </AppText>
-          </View>
-        }
-      />
-    </Touchable>
+      user={user}
+      caption={<ConnectionCaption connection={connection} />}
+      trailing={
+        <View style={styles.walkCount}>
+          <AppText variant="heading" weight="extrabold">
+            {sharedWalkCount}
+          </AppText>
+          <AppText variant="badge" weight="medium" color="secondaryText">
+            {sharedWalkCount === 1 ? 'walk' : 'walks'}
+          </AppText>
+        </View>
+      }
+    />
   );
 });
 

@@ -2,11 +2,11 @@ import { formatCount, getFirstName, type ConnectionDetail } from '@sidelight/con
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
-import { Avatar } from '../../components/Avatar.tsx';
 import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
 import { Divider } from '../../components/Divider.tsx';
 import { Icon } from '../../components/Icon.tsx';
+import { AvatarButton } from '../../components/people/AvatarButton.tsx';
 import { Bio } from '../../components/people/Bio.tsx';
 import { createCountFigure, FigureTiles } from '../../components/people/FigureTiles.tsx';
 import { FlairTags, hasFlair } from '../../components/people/FlairTags.tsx';
@@ -24,7 +24,6 @@ import { NextWalkCard } from './NextWalkCard.tsx';
 /** Everything above the timeline of a connection. */
 export function ConnectionSummary({ connection }: { connection: ConnectionDetail }): ReactElement {
   const { user, sharedWalkCount, sharedDistanceM, sharedPhotoCount, firstWalk, hostedWalks } = connection;
-  const navigation = useAppNavigation();
   const currentUser = useCurrentUser();
   const [isInviteSheetOpen, setIsInviteSheetOpen] = useState(false);
   const firstName = getFirstName(user.displayName);
@@ -33,14 +32,7 @@ export function ConnectionSummary({ connection }: { connection: ConnectionDetail
     <View style={styles.summary}>
       <View style={styles.avatars}>
         {[currentUser, user].map((person) => (
-          <Touchable
-            key={person.id}
-            aria-label={`${person.displayName}’s profile`}
-            onPress={() => navigation.navigate('UserProfile', { userId: person.id })}
-            style={styles.avatarRing}
-          >
-            <Avatar user={person} size={96} />
-          </Touchable>
+          <AvatarButton key={person.id} user={person} size={96} style={styles.avatarRing} />
         ))}
       </View>
       <View style={styles.headline}>

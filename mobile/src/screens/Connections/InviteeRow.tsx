@@ -1,7 +1,6 @@
 import type { Connection, InvitationState, UserSummary } from '@sidelight/contracts';
 import { memo, type ReactElement } from 'react';
 import { Icon } from '../../components/Icon.tsx';
-import { Touchable } from '../../components/Touchable.tsx';
 import { ConnectionCaption } from './ConnectionCaption.tsx';
 import { INVITATION_STATE_LABELS, InvitationBadge } from './InvitationBadge.tsx';
 import { PersonRow } from './PersonRow.tsx';
@@ -30,19 +29,15 @@ export const InviteeRow = memo(function InviteeRow({
     />
   );
   return (
-    <Touchable
+    <PersonRow
       role="checkbox"
       aria-checked={isSelected}
       aria-label={isAvailable ? user.displayName : `${user.displayName}, ${INVITATION_STATE_LABELS[state]}`}
       disabled={!isAvailable}
-      pressedScale={0.98}
       onPress={() => onToggle(user.id)}
-    >
-      <PersonRow
-        user={user}
-        caption={connection && <ConnectionCaption connection={connection} />}
-        trailing={isAvailable ? checkbox : <InvitationBadge state={state} />}
-      />
-    </Touchable>
+      user={user}
+      caption={connection && <ConnectionCaption connection={connection} />}
+      trailing={isAvailable ? checkbox : <InvitationBadge state={state} />}
+    />
   );
 });

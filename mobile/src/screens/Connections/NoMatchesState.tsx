@@ -11,7 +11,7 @@ export function NoMatchesState({ onClear }: { onClear: () => void }): ReactEleme
       <EmptyState
         picture={<IconTile icon="search" color="primaryTint" size={64} />}
         title="Nobody matches"
-        message="Try a name, a camera or a word from a walk’s title, like “leica night”."
+        message="Try fewer words: a name, a camera or a word from a walk’s title."
       >
         <Button label="Show everyone" variant="secondary" onPress={onClear} />
       </EmptyState>

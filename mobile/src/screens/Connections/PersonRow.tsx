@@ -1,22 +1,24 @@
 import type { UserSummary } from '@sidelight/contracts';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type PressableProps } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
-import { Avatar } from '../../components/Avatar.tsx';
+import { AvatarButton } from '../../components/people/AvatarButton.tsx';
+import { Touchable } from '../../components/Touchable.tsx';
 import { colors, spacing } from '../../config/theme.ts';
 
-interface PersonRowProps {
+interface PersonRowProps extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked' | 'disabled'> {
   user: UserSummary;
   caption?: ReactNode;
   trailing: ReactNode;
+  onPress: () => void;
 }
 
-/** The layout of a row in a list of people. The caller wraps it in its control. */
-export function PersonRow({ user, caption, trailing }: PersonRowProps): ReactElement {
+/** The avatar opens the person's profile. The rest of the row is the control that `onPress` and the ARIA props describe. */
+export function PersonRow({ user, caption, trailing, ...controlProps }: PersonRowProps): ReactElement {
   return (
     <View style={styles.row}>
-      <Avatar user={user} />
-      <View style={styles.content}>
+      <AvatarButton user={user} />
+      <Touchable {...controlProps} pressedScale={0.98} style={styles.content}>
         <View style={styles.text}>
           <AppText variant="strong" weight="bold" numberOfLines={1}>
             {user.displayName}
@@ -24,7 +26,7 @@ export function PersonRow({ user, caption, trailing }: PersonRowProps): ReactEle
           {caption}
         </View>
         {trailing}
-      </View>
+      </Touchable>
     </View>
   );
 }

@@ -4,10 +4,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOwnMilestones, useUserMilestones } from '../../api/milestones.ts';
 import { AppText } from '../../components/AppText.tsx';
-import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
 import { Meter } from '../../components/Meter.tsx';
-import { Notice } from '../../components/Notice.tsx';
+import { RetryNotice } from '../../components/RetryNotice.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
 import { spacing } from '../../config/theme.ts';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus.ts';
@@ -37,20 +36,7 @@ function ShelfSection({ query, progress }: ShelfSectionProps): ReactElement {
     <View style={styles.section}>
       <SectionHeader title="Canisters" detail={milestones && `${earnedCount} of ${milestones.length}`} />
       {!milestones && query.isError ? (
-        <Notice
-          icon="alert-circle"
-          color="warning"
-          title="The canisters didn’t load"
-          action={
-            <Button
-              label="Retry"
-              accessibilityLabel="Retry loading canisters"
-              variant="secondary"
-              size="small"
-              onPress={() => void query.refetch()}
-            />
-          }
-        />
+        <RetryNotice title="The canisters didn’t load" onRetry={query.refetch} />
       ) : (
         <Card isPadded={false} style={styles.card}>
           {progress}

@@ -2,8 +2,8 @@ import type { UserNotification } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
-import { Avatar } from '../../components/Avatar.tsx';
 import { Icon } from '../../components/Icon.tsx';
+import { AvatarButton } from '../../components/people/AvatarButton.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { WalkCover } from '../../components/walk/WalkCover.tsx';
 import { colors, radii, spacing } from '../../config/theme.ts';
@@ -13,31 +13,21 @@ import { formatCreationTime } from './notificationAge.ts';
 
 export const PICTURE_SIZE = 48;
 export const PICTURE_GAP = 14;
+const ROW_PADDING = 14;
 
 export function NotificationRow({ notification, now }: { notification: UserNotification; now: Date }): ReactElement {
-  const { kind, actor, walk, isRead } = notification;
-  const { icon, color, picture } = NOTIFICATION_APPEARANCES[kind];
+  const { isRead } = notification;
   const { title, body } = getNotificationText(notification);
   const time = formatCreationTime(notification.createdAt, now);
 
   return (
-    <Touchable
-      aria-label={`${isRead ? '' : 'Unread: '}${title}, ${body} ${time}`}
-      pressedScale={0.98}
-      onPress={() => openNotification(notification)}
-      style={styles.row}
-    >
-      <View>
-        {picture === 'actor' && actor ? (
-          <Avatar user={actor} size={PICTURE_SIZE} />
-        ) : (
-          <WalkCover walk={walk} size="thumbnail" style={styles.cover} />
-        )}
-        <View style={[styles.kindBadge, { backgroundColor: colors[color] }]}>
-          <Icon name={icon} size={13} color="onPrimary" />
-        </View>
-      </View>
-      <View style={styles.text}>
+    <View>
+      <Touchable
+        aria-label={`${isRead ? '' : 'Unread: '}${title}, ${body} ${time}`}
+        pressedScale={0.98}
+        onPress={() => openNotification(notification)}
+        style={styles.row}
+      >
         <View style={styles.titleRow}>
           <AppText variant="strong" weight={isRead ? 'semibold' : 'bold'} numberOfLines={2} style={styles.title}>
             {title}
@@ -52,13 +42,41 @@ export function NotificationRow({ notification, now }: { notification: UserNotif
         <AppText color={isRead ? 'secondaryText' : 'bodyText'} numberOfLines={3} style={styles.body}>
           {body}
         </AppText>
+      </Touchable>
+      <NotificationPicture notification={notification} />
+    </View>
+  );
+}
+
+/** Lies over the row. An avatar is its own button, and touches on a cover pass through to the row. */
+function NotificationPicture({
+  notification: { kind, actor, walk },
+}: {
+  notification: UserNotification;
+}): ReactElement {
+  const { icon, color, picture } = NOTIFICATION_APPEARANCES[kind];
+  const user = picture === 'actor' ? actor : null;
+  return (
+    <View pointerEvents={user ? 'auto' : 'none'} style={styles.picture}>
+      {user ? (
+        <AvatarButton user={user} size={PICTURE_SIZE} />
+      ) : (
+        <WalkCover walk={walk} size="thumbnail" style={styles.cover} />
+      )}
+      <View pointerEvents="none" style={[styles.kindBadge, { backgroundColor: colors[color] }]}>
+        <Icon name={icon} size={13} color="onPrimary" />
       </View>
-    </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: PICTURE_GAP, paddingVertical: 14 },
+  row: {
+    minHeight: PICTURE_SIZE + 2 * ROW_PADDING,
+    paddingLeft: PICTURE_SIZE + PICTURE_GAP,
+    paddingVertical: ROW_PADDING,
+  },
+  picture: { position: 'absolute', top: ROW_PADDING, left: 0 },
   cover: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radii.smallButton },
   kindBadge: {
     position: 'absolute',
@@ -72,7 +90,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.background,
   },
-  text: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   title: { flex: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 22 },

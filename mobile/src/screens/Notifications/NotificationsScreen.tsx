@@ -1,7 +1,7 @@
 import { MINUTE_MS, type UserNotification } from '@sidelight/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, type ListRenderItemInfo } from 'react-native';
-import { getUnreadNotificationCount, useMarkAllNotificationsRead, useNotifications } from '../../api/notifications.ts';
+import { getUnreadNotificationCount, useNotifications } from '../../api/notifications.ts';
 import { getPagedItems } from '../../api/pagedQuery.ts';
 import { AppText } from '../../components/AppText.tsx';
 import { Button } from '../../components/Button.tsx';
@@ -15,13 +15,13 @@ import { RowListSkeleton } from '../../components/Skeleton.tsx';
 import { radii, spacing } from '../../config/theme.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
+import { MarkAllReadButton } from './MarkAllReadButton.tsx';
 import { getAgeGroup } from './notificationAge.ts';
 import { NotificationRow, PICTURE_GAP, PICTURE_SIZE } from './NotificationRow.tsx';
 import { PermissionNotice } from './PermissionNotice.tsx';
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactElement {
   const query = useNotifications();
-  const markAllRead = useMarkAllNotificationsRead();
   const now = useCurrentTime(MINUTE_MS);
   const ageGroups = getPagedItems(query.data).map(({ createdAt }) => getAgeGroup(createdAt, now));
 
@@ -43,15 +43,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   return (
     <Screen>
       <ScreenHeader title="Notifications">
-        {getUnreadNotificationCount(query) > 0 && (
-          <Button
-            label="Mark all read"
-            variant="link"
-            size="small"
-            isBusy={markAllRead.isPending}
-            onPress={() => markAllRead.mutate()}
-          />
-        )}
+        {getUnreadNotificationCount(query) > 0 && <MarkAllReadButton />}
       </ScreenHeader>
       <OfflineBanner />
       <PagedList

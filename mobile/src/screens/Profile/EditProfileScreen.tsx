@@ -9,7 +9,11 @@ import {
 } from '@sidelight/contracts';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useUpdateCurrentUser } from '../../api/currentUser.ts';
 import { BottomBar } from '../../components/BottomBar.tsx';
 import { Button } from '../../components/Button.tsx';
@@ -19,7 +23,8 @@ import { ScreenHeader } from '../../components/ScreenHeader.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
 import { SegmentedControl, type Segment } from '../../components/SegmentedControl.tsx';
 import { TextField } from '../../components/TextField.tsx';
-import { spacing } from '../../config/theme.ts';
+import { sizes, spacing } from '../../config/theme.ts';
+import { useBottomPadding } from '../../hooks/useBottomPadding.ts';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.tsx';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useCurrentUser } from '../../stores/sessionStore.ts';
@@ -34,6 +39,9 @@ const MEDIUM_SEGMENTS: Segment<Medium>[] = [
   { value: 'both', label: 'Both', icon: 'aperture-outline' },
 ];
 
+/** Above the keyboard, where the bar needs no padding for the home indicator. */
+const SAVE_BAR_HEIGHT = sizes.field + 2 * spacing.md;
+
 interface ProfileForm {
   displayName: string;
   bio: string;
@@ -46,6 +54,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const [form, setForm] = useState(savedForm);
   const [fieldErrors, setFieldErrors] = useState<FieldErrors>({});
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const bottomPadding = useBottomPadding();
   const userUpdate = useUpdateCurrentUser();
   const { discardSheet, allowRemoval } = useDiscardConfirmation(JSON.stringify(form) !== JSON.stringify(savedForm));
 
@@ -80,7 +89,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       <OfflineBanner message="Save when you’re back online." />
       <KeyboardAwareScrollView
         ref={scrollViewRef}
-        bottomOffset={spacing.xxl}
+        bottomOffset={SAVE_BAR_HEIGHT + spacing.xl}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -123,9 +132,11 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
           />
         ))}
       </KeyboardAwareScrollView>
-      <BottomBar>
-        <Button label="Save" isBusy={userUpdate.isPending} onPress={saveProfile} style={styles.saveButton} />
-      </BottomBar>
+      <KeyboardStickyView offset={{ opened: bottomPadding - spacing.md }}>
+        <BottomBar>
+          <Button label="Save" isBusy={userUpdate.isPending} onPress={saveProfile} style={styles.saveButton} />
+        </BottomBar>
+      </KeyboardStickyView>
       {discardSheet}
     </Screen>
   );
