@@ -2,6 +2,7 @@ import { getWalkPhase, MAX_PHOTOS_PER_USER, type Photo, type PublishedWalk } fro
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAlbumSummary, usePhotoList } from '../../api/album.ts';
 import { getPagedItems } from '../../api/pagedQuery.ts';
 import { CoverTopBar } from '../../components/CoverTopBar.tsx';
@@ -58,8 +59,10 @@ function AlbumContent({ walk }: { walk: PublishedWalk }): ReactElement {
   const [menuClientId, setMenuClientId] = useState<string | null>(null);
 
   const listRef = useRef<FlatList<PhotoUpload | Photo>>(null);
-  const refreshControl = useRefreshControl((options) =>
-    Promise.all([summaryQuery.refetch(options), listQuery.refetch(options)]),
+  const { top } = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(
+    (options) => Promise.all([summaryQuery.refetch(options), listQuery.refetch(options)]),
+    top,
   );
   const tileSize = useTileSize();
   const scrollOffset = useSharedValue(0);
