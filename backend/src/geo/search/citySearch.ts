@@ -34,13 +34,11 @@ export async function searchCities(database: Database, query: string): Promise<C
   // The gazetteer has one name per region, so "München, Bayern" matches only without its qualifier.
   if (cities.length === 0 && query.includes(',')) return searchCities(database, query.split(',')[0]);
 
-  return cities
-    .slice(0, MAX_RESULT_COUNT)
-    .map(({ name, region, countryCode, lat, lng }) => ({
-      name,
-      region,
-      country: getCountryName(countryCode),
-      lat,
-      lng,
-    }));
+  return cities.slice(0, MAX_RESULT_COUNT).map(({ name, region, countryCode, lat, lng }) => ({
+    name,
+    region,
+    country: getCountryName(countryCode),
+    lat,
+    lng,
+  }));
 }
