@@ -58,6 +58,15 @@ describe('Discover', () => {
     );
   });
 
+  it('opens the host’s profile from the avatar on a card', async () => {
+    await createPublishedWalk(backend);
+    await launchApp(backend, { user });
+
+    await pressButton('Test Host’s profile');
+
+    expect(await screen.findByRole('heading', { name: 'Test Host' })).toBeOnTheScreen();
+  });
+
   it('shows a Toronto walk in Toronto time on a phone in Europe', async () => {
     const meetingPoint = { ...TEST_MEETING_POINT, lat: 43.65, lng: -79.38 };
     await backend.setClockOffset(Date.parse('2027-06-01T12:00Z') - Date.now());
@@ -207,7 +216,7 @@ describe('after an offline cold start', () => {
     await waitUntilStored('queryCache', 'Bring a tripod.');
     await restartOffline();
 
-    await pressButton(/Test Host/);
+    await pressButton(/Test Host.*away/);
 
     expect(await screen.findByText('Bring a tripod.')).toBeOnTheScreen();
   });

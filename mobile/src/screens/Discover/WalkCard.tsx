@@ -2,11 +2,11 @@ import { getRemainingCapacity, type NearbyWalk } from '@sidelight/contracts';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
-import { Avatar } from '../../components/Avatar.tsx';
 import { Badge } from '../../components/Badge.tsx';
 import { Card } from '../../components/Card.tsx';
 import { LightBadge } from '../../components/light/LightBadge.tsx';
 import { RouteOutline } from '../../components/map/RouteOutline.tsx';
+import { AvatarButton } from '../../components/people/AvatarButton.tsx';
 import { CoverScrim } from '../../components/walk/CoverScrim.tsx';
 import { formatRemainingCapacity, SPOT_STATUSES, type SpotStatus } from '../../components/walk/spotStatus.ts';
 import { WalkCover } from '../../components/walk/WalkCover.tsx';
@@ -16,6 +16,7 @@ import { formatDistance } from '../../utils/numberFormat.ts';
 import { formatStartTime } from '../../utils/timeFormat.ts';
 
 export const COVER_HEIGHT = 192;
+const AVATAR_SIZE = 28;
 const LOW_REMAINING_CAPACITY = 2;
 const OUTLINE_INSETS = { top: 20, right: 24, bottom: 72, left: '56%' } as const;
 
@@ -37,40 +38,43 @@ export const WalkCard = memo(function WalkCard({ walk, status, isNearDevice }: W
   const hasParticipation = status !== 'open' && status !== 'full';
 
   return (
-    <Card isPadded={false} onPress={() => navigation.navigate('WalkDetail', { walkId: walk.id })} style={styles.card}>
-      <WalkCover walk={walk} size="full" outlineInsets={OUTLINE_INSETS} style={styles.cover}>
-        <CoverScrim color="surface" height="62%" />
-        <View style={styles.coverHeader}>
-          <View style={styles.badges}>
-            <Badge label={formatStartTime(walk)} isOverlay />
-            {hasParticipation && <Badge {...SPOT_STATUSES[status]} isOverlay />}
-            {!hasParticipation && walk.lightKind !== 'daylight' && <LightBadge kind={walk.lightKind} />}
-          </View>
-          {walk.coverUrl !== null && (
-            <View style={styles.routeTile}>
-              <RouteOutline coordinates={walk.routeOutline} width={48} height={48} strokeWidth={2} />
+    <View>
+      <Card isPadded={false} onPress={() => navigation.navigate('WalkDetail', { walkId: walk.id })} style={styles.card}>
+        <WalkCover walk={walk} size="full" outlineInsets={OUTLINE_INSETS} style={styles.cover}>
+          <CoverScrim color="surface" height="62%" />
+          <View style={styles.coverHeader}>
+            <View style={styles.badges}>
+              <Badge label={formatStartTime(walk)} isOverlay />
+              {hasParticipation && <Badge {...SPOT_STATUSES[status]} isOverlay />}
+              {!hasParticipation && walk.lightKind !== 'daylight' && <LightBadge kind={walk.lightKind} />}
             </View>
-          )}
-        </View>
-        <AppText variant="title" numberOfLines={2} style={styles.title}>
-          {walk.title}
-        </AppText>
-      </WalkCover>
-      <View style={styles.footer}>
-        <Avatar user={walk.host} size={28} />
-        <View style={styles.host}>
-          <AppText variant="caption" weight="semibold" numberOfLines={1} style={styles.hostName}>
-            {walk.host.displayName}
+            {walk.coverUrl !== null && (
+              <View style={styles.routeTile}>
+                <RouteOutline coordinates={walk.routeOutline} width={48} height={48} strokeWidth={2} />
+              </View>
+            )}
+          </View>
+          <AppText variant="title" numberOfLines={2} style={styles.title}>
+            {walk.title}
           </AppText>
-          <AppText variant="caption" color="secondaryText">
-            {formatDistance(walk.distanceM)} {isNearDevice ? 'away' : 'from centre'}
+        </WalkCover>
+        <View style={styles.footer}>
+          <View style={styles.host}>
+            <AppText variant="caption" weight="semibold" numberOfLines={1} style={styles.hostName}>
+              {walk.host.displayName}
+            </AppText>
+            <AppText variant="caption" color="secondaryText">
+              {formatDistance(walk.distanceM)} {isNearDevice ? 'away' : 'from centre'}
+            </AppText>
+          </View>
+          <AppText variant="caption" weight="bold" color={getCapacityColor(remainingCapacity)}>
+            {formatRemainingCapacity(remainingCapacity)}
           </AppText>
         </View>
-        <AppText variant="caption" weight="bold" color={getCapacityColor(remainingCapacity)}>
-          {formatRemainingCapacity(remainingCapacity)}
-        </AppText>
-      </View>
-    </Card>
+      </Card>
+      {/* A sibling of the card, because a screen reader cannot reach a button inside a button. */}
+      <AvatarButton user={walk.host} size={AVATAR_SIZE} style={styles.avatar} />
+    </View>
   );
 });
 
@@ -86,9 +90,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: 52,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg + AVATAR_SIZE + spacing.sm,
+    paddingRight: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  avatar: { position: 'absolute', left: spacing.lg, bottom: spacing.md },
   host: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   hostName: { maxWidth: '100%' },
 });
