@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
@@ -19,6 +20,7 @@ export default defineConfig({
   outputDir: '../test-results',
   reporter: 'list',
   forbidOnly: true,
+  workers: Math.min(3, availableParallelism()),
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {

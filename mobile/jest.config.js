@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // The phone's zone in every test, and the zone of the walks that the factories create.
 process.env.TZ = 'Europe/Stockholm';
 
@@ -18,4 +20,11 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 120_000,
+  // Each worker runs a backend, and more of them would exceed PostgreSQL's default of 100 connections.
+  maxWorkers: Math.min(4, availableParallelism()),
+  // Jest retains the modules of every finished test file, so a worker is restarted when it has grown.
+  workerIdleMemoryLimit: '1200MB',
+};

@@ -9,7 +9,7 @@ export function describeCitySearch(server: TestBackend): void {
   }
 
   describe('GET /geo/cities', () => {
-    it('returns the region, the English country name and the position', async () => {
+    it('returns every field of a city', async () => {
       expect(await searchCities('Göteborg')).toEqual([
         { name: 'Göteborg', region: 'Västra Götaland', country: 'Sweden', lat: 57.7072, lng: 11.9668 },
       ]);

@@ -57,7 +57,7 @@ export function describePlaceSearch(server: TestBackend): void {
       await createDenverExtract().setBounds('-5000,-5000 5000,5000').importRegion(server.databasePool, 'denver-county');
     });
 
-    it('returns the category, address, position and distance', async () => {
+    it('returns every field of a place', async () => {
       expect((await searchPlaces('Café Lumière'))[0]).toEqual({
         name: 'Café Lumière',
         category: 'food',

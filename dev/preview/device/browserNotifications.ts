@@ -16,6 +16,6 @@ export const browserNotifications: NotificationAdapter = {
     return Promise.resolve(readPermission());
   },
   getPushToken: () => Promise.resolve(null),
-  subscribe: () => () => undefined,
+  subscribeToEvents: () => () => undefined,
   clearUserData: () => Promise.resolve(),
 };

@@ -23,7 +23,7 @@ export const notificationService: FeatureService = {
     // The socket reconnects on each return to the foreground, so this also follows changes in the system settings.
     socket.on('connect', () => void synchronizePushToken().catch(ignoreError));
 
-    return getDevice().notifications.subscribe({
+    return getDevice().notifications.subscribeToEvents({
       onTap: openNotification,
       onTokenChange: (pushToken) => void synchronizePushToken(pushToken).catch(ignoreError),
       onForegroundPush: claimPresentation,

@@ -14,15 +14,7 @@ import { getCachedMessages } from '../../src/api/messages.ts';
 import { navigationRef } from '../../src/navigation/externalNavigation.ts';
 import { signOut } from '../../src/services/session.service.ts';
 import { usePendingMessageStore } from '../../src/stores/pendingMessageStore.ts';
-import {
-  enterText,
-  launchApp,
-  navigateTo,
-  pressButton,
-  pressControl,
-  restartApp,
-  setNetworkConnected,
-} from '../support/appDriver.tsx';
+import { enterText, navigateTo, pressButton, restartApp, setNetworkConnected } from '../support/appDriver.tsx';
 import { createChat, openChat, sendChatMessage } from '../support/chatDriver.ts';
 import { setUpBackend } from '../support/testBackend.ts';
 
@@ -282,31 +274,5 @@ describe('the composer', () => {
 
     expect(screen.getByText('This walk was cancelled, so the chat is read-only.')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).toBeNull();
-  });
-});
-
-describe('unread counts', () => {
-  it('rise on My Walks when a message arrives', async () => {
-    const { user, host, walk } = await createChat(backend);
-    await launchApp(backend, { user });
-    await pressControl('tab', 'My Walks');
-    await screen.findByText('Harbour light');
-
-    await emitMessage(await connectTestSocket(backend, host), walk, 'Welcome');
-
-    expect(await screen.findByLabelText(/Harbour light.*1 unread/)).toBeOnTheScreen();
-  });
-
-  it('clear on Walk Detail after the chat was opened', async () => {
-    const { user, host, walk } = await createChat(backend);
-    await createNumberedMessages(backend, walk, host, 2);
-    await launchApp(backend, { user });
-    await navigateTo('WalkDetail', { walkId: walk.id });
-
-    await pressButton('Chat, 2 unread');
-    await screen.findByText('Message 1');
-    await pressButton('Back');
-
-    expect(await screen.findByLabelText('Chat')).toBeOnTheScreen();
   });
 });

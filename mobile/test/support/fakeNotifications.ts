@@ -16,7 +16,7 @@ export function createFakeNotifications() {
       return notifications.permission;
     }),
     getPushToken: async () => ({ token: 'fake-push-token', platform: Platform.OS }),
-    subscribe(newListeners) {
+    subscribeToEvents(newListeners) {
       listeners = newListeners;
       if (notifications.launchNotification) listeners.onTap(notifications.launchNotification);
       notifications.launchNotification = null;

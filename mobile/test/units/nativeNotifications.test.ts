@@ -32,7 +32,7 @@ function createNotification(data = REFERENCE) {
 
 function subscribeWithMocks() {
   const listeners = { onTap: jest.fn(), onTokenChange: jest.fn(), onForegroundPush: jest.fn() };
-  nativeNotifications.subscribe(listeners);
+  nativeNotifications.subscribeToEvents(listeners);
   return listeners;
 }
 

@@ -62,7 +62,7 @@ async function getPushToken(): Promise<PushToken | null> {
   return Notifications.getDevicePushTokenAsync().then(toPushToken, () => null);
 }
 
-function subscribe(listeners: NotificationListeners): () => void {
+function subscribeToEvents(listeners: NotificationListeners): () => void {
   let lastTappedIdentifier: string | undefined;
 
   // The tap that launched the app can arrive both as the last response and as an event.
@@ -98,6 +98,6 @@ export const nativeNotifications: NotificationAdapter = {
   getPermission,
   requestPermission,
   getPushToken,
-  subscribe,
+  subscribeToEvents,
   clearUserData,
 };

@@ -2,7 +2,7 @@ import type { NotificationReference, PushToken } from '@sidelight/contracts';
 import type { PermissionState } from '../permissionState.ts';
 
 export interface NotificationListeners {
-  /** Also called, during `subscribe`, for the tap that launched the app. */
+  /** Also called, during `subscribeToEvents`, for the tap that launched the app. */
   onTap: (notification: NotificationReference) => void;
   onTokenChange: (pushToken: PushToken) => void;
   /** Called for a push that arrives in the foreground. Returns whether the system should show its banner. */
@@ -16,7 +16,7 @@ export interface NotificationAdapter {
   /** The APNs or FCM token; null on a simulator or in a build without push credentials. */
   getPushToken: () => Promise<PushToken | null>;
   /** Returns a function that unsubscribes. */
-  subscribe: (listeners: NotificationListeners) => () => void;
+  subscribeToEvents: (listeners: NotificationListeners) => () => void;
   /** Removes the delivered notifications and invalidates the push token. */
   clearUserData: () => Promise<void>;
 }
