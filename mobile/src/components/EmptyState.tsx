@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   viewfinder: { width: 168, height: 136, alignItems: 'center', justifyContent: 'center' },
-  text: { gap: spacing.sm, maxWidth: 280 },
+  text: { gap: spacing.sm, maxWidth: 270 },
   actions: { gap: spacing.sm, width: 270 },
 });

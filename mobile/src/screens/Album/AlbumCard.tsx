@@ -44,7 +44,7 @@ export function AlbumCard({ walk }: { walk: WalkSummary }): ReactElement {
         <AppText variant="strong" weight="bold">
           Album
         </AppText>
-        <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+        <AppText variant="caption" color="secondaryText" numberOfLines={2}>
           {status}
         </AppText>
       </View>

@@ -41,7 +41,7 @@ export function ChatCard({ walk }: { walk: WalkSummary }): ReactElement {
         <AppText variant="strong" weight="bold">
           Chat
         </AppText>
-        <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+        <AppText variant="caption" color="secondaryText" numberOfLines={newestMessage ? 1 : 2}>
           {newestMessage ? formatPreview(newestMessage, viewer.id) : fallbackPreview}
         </AppText>
       </View>

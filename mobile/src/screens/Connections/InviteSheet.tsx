@@ -10,7 +10,7 @@ import { Sheet } from '../../components/Sheet.tsx';
 import { RowListSkeleton } from '../../components/Skeleton.tsx';
 import { radii, spacing } from '../../config/theme.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
-import { showSuccessToast } from '../../stores/toastStore.ts';
+import { playSuccessHaptic } from '../../utils/haptics.ts';
 import { InvitationBadge } from './InvitationBadge.tsx';
 import { UpcomingWalkRow } from './UpcomingWalkRow.tsx';
 
@@ -67,9 +67,7 @@ function InvitableWalkRow({ user, walk, invitationState }: InvitableWalk & { use
   const invitation = useSendInvitations(walk.id);
 
   function sendInvitation(): void {
-    invitation.mutate([user.id], {
-      onSuccess: () => showSuccessToast(`${getFirstName(user.displayName)} is invited.`),
-    });
+    invitation.mutate([user.id], { onSuccess: playSuccessHaptic });
   }
 
   return (

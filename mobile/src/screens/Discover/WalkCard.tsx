@@ -18,7 +18,7 @@ import { formatStartTime } from '../../utils/timeFormat.ts';
 export const COVER_HEIGHT = 192;
 const AVATAR_SIZE = 28;
 const LOW_REMAINING_CAPACITY = 2;
-const OUTLINE_INSETS = { top: 20, right: 24, bottom: 72, left: '56%' } as const;
+const OUTLINE_INSETS = { top: 48, right: 24, bottom: 66, left: '52%' } as const;
 
 interface WalkCardProps {
   walk: NearbyWalk;
