@@ -40,6 +40,7 @@ CREATE TABLE users (
   deleted_at timestamptz,
   CHECK ((email IS NULL) = (deleted_at IS NOT NULL))
 );
+CREATE INDEX users_suspended_index ON users (id) WHERE suspended_at IS NOT NULL;
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

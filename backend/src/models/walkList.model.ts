@@ -23,7 +23,7 @@ const CELL_WALKS_SQL = `
   WHERE status = 'published' AND floor(meeting_lat) = cell_lat AND floor(meeting_lng) = cell_lng AND start_at > $3
     AND cosd(meeting_lat - $4) - cosd(meeting_lat) * cosd($4) * (1 - cosd(meeting_lng - $5)) >= $6
     AND NOT ${getIsBlockPairSql('$7', 'host_id')}
-    AND (SELECT suspended_at IS NULL FROM users WHERE users.id = host_id)`;
+    AND host_id NOT IN (SELECT users.id FROM users WHERE suspended_at IS NOT NULL)`;
 
 const OWN_WALKS_SQL = `
   FROM participations JOIN walks ON walks.id = participations.walk_id

@@ -13,6 +13,7 @@ import {
   type SunEvent,
   type WalkLight,
 } from '@sidelight/contracts';
+import { LRUCache } from 'lru-cache';
 import { addTime, getPosition, getTimes, type SunTimes } from 'suncalc';
 import { getTimeZone, getUtcOffsetMinutes, toInstant } from './timeZone.ts';
 
@@ -62,10 +63,21 @@ export function getWalkLight(walk: LightInput): WalkLight | null {
   return { periods, sunEvent, polarSeason: solarDays[1].alwaysDown ? 'night' : 'day' };
 }
 
-/** Golden or blue hour when the walk has enough of either; otherwise the light that lasts longest. */
+// Every row of every walk list needs its light, which takes three solar days to compute.
+const lightKindCache = new LRUCache<string, LightKind, ScheduledWalk>({
+  max: 50_000,
+  memoMethod: (_key, _staleKind, { context }) => computeLightKind(context),
+});
+
 export function getWalkLightKind(walk: LightInput): LightKind | null {
   if (!isScheduled(walk)) return null;
+  const { startAt, endAt, meetingPoint } = walk;
+  const key = [startAt.getTime(), endAt.getTime(), meetingPoint.lat, meetingPoint.lng].join();
+  return lightKindCache.memo(key, { context: walk });
+}
 
+/** Golden or blue hour when the walk has enough of either; otherwise the light that lasts longest. */
+function computeLightKind(walk: ScheduledWalk): LightKind {
   const periods = getLightPeriods(walk, getSurroundingSolarDays(walk));
   const durations = periods
     .map(({ kind }) => ({ kind, durationMs: getLightDurationMs(periods, kind, walk.startAt, walk.endAt) }))
