@@ -127,6 +127,7 @@ describe('one connection', () => {
     const { walk } = await createPublishedWalk(backend, { host: noor, title: 'Bridges after dark' });
     await launchScreen(maya, 'ConnectionDetail', { userId: noor.id });
     await pressButton(/^Bridges after dark/);
+    await screen.findByText('Hosted by Noor Haddad');
     await maya.post(`/walks/${walk.id}/participations`);
 
     await pressButton('Back');

@@ -216,7 +216,7 @@ describe('after an offline cold start', () => {
     await waitUntilStored('queryCache', 'Bring a tripod.');
     await restartOffline();
 
-    await pressButton(/Test Host.*away/);
+    await pressButton('Test Host');
 
     expect(await screen.findByText('Bring a tripod.')).toBeOnTheScreen();
   });

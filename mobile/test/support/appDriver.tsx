@@ -80,7 +80,9 @@ export async function setNetworkConnected(isConnected) {
 
 /** Waits for the enabled control, then presses it. */
 export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await screen.findByRole(role, { name, disabled: false });
+  // Queried again, because a skeleton's control can be unmounted while the promise above resolves.
+  fireEvent.press(screen.getByRole(role, { name, disabled: false }));
 }
 
 export function pressButton(name) {
