@@ -6,6 +6,9 @@ import { getCenter } from '../support/mapControls.ts';
 import { updateSimulatedLocation } from '../support/simulatedLocation.ts';
 import { getFieldButton, pickStartTime } from '../support/walkEditor.ts';
 
+// Setting the option gives this file its own backend, so that Discover lists no walk of another file.
+test.use({ backendOptions: { hasMapData: true } });
+
 const TITLE = 'Haga before breakfast';
 
 async function signUp({ openApp, backend }, email, displayName) {

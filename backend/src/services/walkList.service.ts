@@ -14,7 +14,9 @@ import type { Database } from '../database/pool.ts';
 import { countNearbyWalks, countOwnWalks, selectNearbyWalkKeys, selectOwnWalkKeys } from '../models/walkList.model.ts';
 import { selectPublishedWalkSummaries } from '../models/walkSummary.model.ts';
 
-const PAGE_SIZE = 20;
+/** A phone shows two Discover cards at a time, and about six rows of My Walks. */
+const NEARBY_PAGE_SIZE = 10;
+const OWN_PAGE_SIZE = 20;
 
 export async function listNearbyWalks(
   { databasePool, clock }: ServiceContext,
@@ -23,13 +25,13 @@ export async function listNearbyWalks(
 ): Promise<NearbyWalkPage> {
   const center = { lat, lng };
   const search = { viewerId, center, radiusM: radiusKm * 1000, now: clock.getCurrentTime() };
-  const range = getPageRange(cursor, timeSortKeySchema, PAGE_SIZE);
+  const range = getPageRange(cursor, timeSortKeySchema, NEARBY_PAGE_SIZE);
   const [sortKeys, total] = await Promise.all([
     selectNearbyWalkKeys(databasePool, search, range),
     countNearbyWalks(databasePool, search, MAX_NEARBY_WALK_TOTAL),
   ]);
 
-  const { items, nextCursor } = await loadWalkPage(databasePool, viewerId, sortKeys);
+  const { items, nextCursor } = await loadWalkPage(databasePool, viewerId, sortKeys, NEARBY_PAGE_SIZE);
   return {
     items: items.map((walk) => ({ ...walk, distanceM: Math.round(getDistanceM(center, walk.meetingPoint)) })),
     nextCursor,
@@ -43,20 +45,21 @@ export async function listOwnWalks(
   { section, cursor }: MyWalkQuery,
 ): Promise<MyWalkPage> {
   const now = clock.getCurrentTime();
-  const range = getPageRange(cursor, timeSortKeySchema, PAGE_SIZE);
+  const range = getPageRange(cursor, timeSortKeySchema, OWN_PAGE_SIZE);
   const [sortKeys, counts] = await Promise.all([
     selectOwnWalkKeys(databasePool, { userId, section, now }, range),
     countOwnWalks(databasePool, userId, now),
   ]);
-  return { ...(await loadWalkPage(databasePool, userId, sortKeys)), counts };
+  return { ...(await loadWalkPage(databasePool, userId, sortKeys, OWN_PAGE_SIZE)), counts };
 }
 
 async function loadWalkPage(
   database: Database,
   viewerId: string,
   sortKeys: TimeSortKey[],
+  pageSize: number,
 ): Promise<Page<PublishedWalkSummary>> {
-  const { items, nextCursor } = createPage(sortKeys, PAGE_SIZE, (sortKey) => sortKey);
+  const { items, nextCursor } = createPage(sortKeys, pageSize, (sortKey) => sortKey);
   const walkIds = items.map(({ id }) => id);
   return { items: await selectPublishedWalkSummaries(database, viewerId, walkIds), nextCursor };
 }

@@ -122,7 +122,7 @@ it('matches a distance check of every walk around random origins', { timeout: 18
 
 it('returns each walk once across pages when start times are equal to the microsecond', async () => {
   const hostedWalks = await Promise.all(
-    Array.from({ length: 25 }, (_, index) => createNearbyWalk({ lng: 11.99 + index / 1000 })),
+    Array.from({ length: 15 }, (_, index) => createNearbyWalk({ lng: 11.99 + index / 1000 })),
   );
   await server.databasePool.query(
     `UPDATE walks SET start_at = '2999-01-01 10:00:00.000123Z', end_at = '2999-01-01 12:00Z'`,
