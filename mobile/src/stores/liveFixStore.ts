@@ -39,7 +39,7 @@ function mergeUpdate(currentFixes: FixesByUserId, { fixes, removedUserIds }: Loc
   const mergedFixes = new Map(currentFixes);
   for (const fix of fixes) {
     const currentFix = mergedFixes.get(fix.userId);
-    if (!currentFix || currentFix.at <= fix.at) mergedFixes.set(fix.userId, fix);
+    if (!currentFix || currentFix.at < fix.at) mergedFixes.set(fix.userId, fix);
   }
   removedUserIds.forEach((userId) => mergedFixes.delete(userId));
   return mergedFixes;

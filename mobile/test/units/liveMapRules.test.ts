@@ -135,3 +135,12 @@ describe('the live fix store', () => {
     expect(readFixes()).toEqual([]);
   });
 });
+
+it('keeps the identity of a fix that arrives a second time', () => {
+  const fix = createFix('host', 100);
+  applyLocationUpdate({ walkId: 'repeated', fixes: [fix], removedUserIds: [] });
+
+  applyLocationUpdate({ walkId: 'repeated', fixes: [{ ...fix }], removedUserIds: [] });
+
+  expect(renderHook(() => useWalkFixes('repeated')).result.current.get('host')).toBe(fix);
+});
